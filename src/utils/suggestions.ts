@@ -1,0 +1,187 @@
+import type { Method } from '../types/analysis';
+import type { Part, Stack, StackSummary } from '../types/model';
+import { allocateTolerances, applyProposals, moveNominal } from './allocate-tolerances';
+import { analyzeStack, getMethodHalf } from './analyze-stack';
+import {
+  getSizeChange,
+  isValidMove,
+  listAllocationCenteringMoves,
+  listCenteringMoves,
+  type NominalMove,
+  rankMoves,
+} from './centering';
+import { rankContributions } from './contributions';
+import {
+  divideCeiling,
+  type Exact,
+  getDecimalStep,
+  getMagnitude,
+  toExact,
+  toNumber,
+} from './exact';
+import { sumLoop } from './loop-sums';
+import { getHalfTolerance, isWithinInputLimit } from './part-size';
+import { getDistanceToNearerLimit, getGapCenter } from './verdict';
+
+/** Least invasive first. */
+export const SUGGESTION_KINDS = [
+  'moveNominal',
+  'tightenOne',
+  'tightenAll',
+  'centerAndTighten',
+  'widenGap',
+] as const;
+
+export type SuggestionKind = (typeof SUGGESTION_KINDS)[number];
+
+interface Candidate {
+  /** The stack and its parts after the change. */
+  outcome: StackSummary;
+  /** The one part whose nominal moves or whose tolerance tightens, before and after. */
+  partChange?: { before: Part; after: Part };
+}
+
+export interface Suggestion extends Candidate {
+  kind: SuggestionKind;
+  method: Method;
+}
+
+/** Yields the candidate changes of one kind, best first. Lazy, because most callers take one. */
+type CandidateGenerator = (stack: Stack, parts: Part[], method: Method) => Iterable<Candidate>;
+
+function roundUpToDisplay(stack: Stack, length: Exact): Exact {
+  const displayStep = getDecimalStep(stack.decimals);
+  return divideCeiling(length, displayStep) * displayStep;
+}
+
+function createPartCandidate(stack: Stack, changedParts: Part[], before: Part): Candidate {
+  const after = changedParts.find((part) => part.id === before.id) ?? before;
+  return { outcome: { stack, parts: changedParts }, partChange: { before, after } };
+}
+
+/** Returns the moves that take the mean at least `shortfall` away from a stack's only limit. */
+function listClearingMoves(stack: Stack, parts: Part[], shortfall: Exact): NominalMove[] {
+  return parts
+    .filter((part) => !part.locked)
+    .map((part) => {
+      const sizeChange = getSizeChange(part, stack.gapMin === null ? -shortfall : shortfall);
+      const distance = roundUpToDisplay(stack, getMagnitude(sizeChange));
+      const nominal = toExact(part.nominal) + (sizeChange < 0n ? -distance : distance);
+      return { part, nominal: toNumber(nominal) };
+    })
+    .filter(({ part, nominal }) => isValidMove(part, nominal));
+}
+
+function* generateMoves(stack: Stack, parts: Part[], method: Method): Iterable<Candidate> {
+  const sums = sumLoop(parts);
+  const half = getMethodHalf(stack, sums, method);
+  const center = getGapCenter(stack);
+  if (center !== null && half > getDistanceToNearerLimit(stack, center)) return;
+  const moves =
+    center === null
+      ? listClearingMoves(stack, parts, half - getDistanceToNearerLimit(stack, sums.meanGap))
+      : listCenteringMoves(stack, parts);
+  for (const move of rankMoves(moves)) {
+    const movedParts = parts.map((part) =>
+      part === move.part ? moveNominal(part, move.nominal) : part,
+    );
+    yield createPartCandidate(stack, movedParts, move.part);
+  }
+}
+
+function* generateSingleTightenings(
+  stack: Stack,
+  parts: Part[],
+  method: Method,
+): Iterable<Candidate> {
+  for (const { part: target } of rankContributions(parts, method)) {
+    if (target.locked) continue;
+    const isolatedParts = parts.map((part) => ({ ...part, locked: part !== target }));
+    const allocation = allocateTolerances(stack, isolatedParts, { method, rule: 'equal' });
+    // If the other parts exceed the budget, they also do so for every smaller contributor.
+    if (allocation.budget.remaining < 0) return;
+    if (allocation.status !== 'ready') continue;
+    yield createPartCandidate(stack, applyProposals(parts, allocation.proposals), target);
+  }
+}
+
+/** Returns the parts after a proportional allocation, or null if it is blocked or is no tighter. */
+function tightenOpenParts(
+  stack: Stack,
+  parts: Part[],
+  method: Method,
+  centeringPartId?: string,
+): Part[] | null {
+  const rule = 'proportional';
+  const allocation = allocateTolerances(stack, parts, { method, rule, centeringPartId });
+  if (allocation.status !== 'ready') return null;
+  const currentHalf = getMethodHalf(stack, sumLoop(parts), method);
+  const { total, offCenterLoss } = allocation.budget;
+  const needsTightening = toNumber(currentHalf) > total - offCenterLoss;
+  return needsTightening ? applyProposals(parts, allocation.proposals) : null;
+}
+
+function* generateTightening(stack: Stack, parts: Part[], method: Method): Iterable<Candidate> {
+  const adjustableParts = parts.filter((part) => !part.locked && getHalfTolerance(part) > 0n);
+  // With one adjustable part, this is the same change as 'tightenOne'.
+  const tightenedParts = adjustableParts.length > 1 && tightenOpenParts(stack, parts, method);
+  if (tightenedParts) yield { outcome: { stack, parts: tightenedParts } };
+}
+
+function* generateCentering(stack: Stack, parts: Part[], method: Method): Iterable<Candidate> {
+  // Every centring move restores the same budget, so the least invasive one decides.
+  const [move] = rankMoves(listAllocationCenteringMoves(stack, parts));
+  const tightenedParts = move && tightenOpenParts(stack, parts, method, move.part.id);
+  if (tightenedParts) yield createPartCandidate(stack, tightenedParts, move.part);
+}
+
+function* generateWidening(stack: Stack, parts: Part[], method: Method): Iterable<Candidate> {
+  const sums = sumLoop(parts);
+  const half = getMethodHalf(stack, sums, method);
+  const [min, max] = [sums.meanGap - half, sums.meanGap + half];
+  let { gapMin, gapMax } = stack;
+  if (gapMin !== null && min < toExact(gapMin)) gapMin = toNumber(-roundUpToDisplay(stack, -min));
+  if (gapMax !== null && max > toExact(gapMax)) gapMax = toNumber(roundUpToDisplay(stack, max));
+  if (isWithinInputLimit(gapMin ?? 0, gapMax ?? 0)) {
+    yield { outcome: { stack: { ...stack, gapMin, gapMax }, parts } };
+  }
+}
+
+const CANDIDATE_GENERATORS: Record<SuggestionKind, CandidateGenerator> = {
+  moveNominal: generateMoves,
+  tightenOne: generateSingleTightenings,
+  tightenAll: generateTightening,
+  centerAndTighten: generateCentering,
+  widenGap: generateWidening,
+};
+
+function isPassing({ stack, parts }: StackSummary, method: Method): boolean | undefined {
+  return analyzeStack(stack, parts)?.results[method].passes;
+}
+
+/** Yields each change of `kind` that is verified to make a failing `method` pass, best first. */
+export function* generateSuggestions(
+  { stack, parts }: StackSummary,
+  method: Method,
+  kind: SuggestionKind,
+): Iterable<Suggestion> {
+  if (isPassing({ stack, parts }, method) !== false) return;
+  for (const candidate of CANDIDATE_GENERATORS[kind](stack, parts, method)) {
+    if (isPassing(candidate.outcome, method)) yield { kind, method, ...candidate };
+  }
+}
+
+/** Returns the best verified change of each kind. Empty if `method` already passes. */
+export function listSuggestions(stack: Stack, parts: Part[], method: Method): Suggestion[] {
+  return SUGGESTION_KINDS.flatMap((kind) => {
+    const [best] = generateSuggestions({ stack, parts }, method, kind);
+    return best ? [best] : [];
+  });
+}
+
+/** Returns the open parts' combined tolerance in `changedParts` as a fraction of that in `parts`. */
+export function getOpenToleranceRatio(parts: Part[], changedParts: Part[]): number {
+  const sumOpenHalves = (loop: Part[]): number =>
+    toNumber(sumLoop(loop.filter((part) => !part.locked)).wcHalf);
+  return sumOpenHalves(changedParts) / sumOpenHalves(parts);
+}
