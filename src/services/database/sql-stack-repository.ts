@@ -49,7 +49,7 @@ function toSqlValue(value: SqlValue | boolean): SqlValue {
 async function upsertRows<Row extends Record<keyof Row, SqlValue | boolean>>(
   connection: SqlConnection,
   { name, columns }: Table<Row>,
-  rows: Row[],
+  rows: NoInfer<Row>[],
 ): Promise<void> {
   if (rows.length === 0) return;
   const assignments = columns
