@@ -11,7 +11,8 @@ module.exports = {
   name: `${baseConfig.name} Dev`,
   scheme: `${baseConfig.scheme}-dev`,
   platforms: [...baseConfig.platforms, 'web'],
-  web: { name: baseConfig.name, favicon: '../assets/images/favicon.png' },
+  // Expo resolves a relative favicon path against the working directory instead.
+  web: { name: baseConfig.name, favicon: require.resolve('../assets/images/favicon.png') },
   ios: { ...baseConfig.ios, bundleIdentifier: `${baseConfig.ios.bundleIdentifier}.dev` },
   android: {
     ...baseConfig.android,
