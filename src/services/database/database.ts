@@ -1,5 +1,5 @@
 import type { SqlConnection } from '../../types/repository';
-import { CorruptDatabaseError, NewerDatabaseError } from './database-errors';
+import { classifyDatabaseError, CorruptDatabaseError, NewerDatabaseError } from './database-errors';
 import { MIGRATIONS } from './migrations';
 
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
@@ -50,8 +50,9 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     } catch (error) {
       // Closing rolls back any open transaction, and the next operation starts on a new connection.
       activeConnection = undefined;
-      await connection.closeAsync();
-      throw error;
+      // A failure to close must not replace `error`, which names the cause.
+      await connection.closeAsync().catch(() => undefined);
+      throw classifyDatabaseError(error);
     }
   }
 
