@@ -3,6 +3,7 @@ import type { Build, BuildFields, Part, Stack } from '../types/model';
 import { type Exact, toExact, toNumber } from './exact';
 import { getGapEffect } from './loop-sums';
 import { getPartLimits } from './part-size';
+import { compareText } from './text';
 import { evaluateSpan } from './verdict';
 
 type Measures = BuildFields['measures'];
@@ -98,7 +99,7 @@ export function isBuildComplete(build: Build, parts: Part[]): boolean {
 export function summarizeBuilds(stack: Stack, parts: Part[], builds: Build[]): BuildSummary {
   const getSortKey = (build: Build): string => `${build.measuredAt} ${build.createdAt}`;
   const evaluations = [...builds]
-    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1))
+    .sort((first, second) => compareText(getSortKey(second), getSortKey(first)))
     .map((build) => ({
       build,
       isComplete: isBuildComplete(build, parts),
