@@ -7,6 +7,8 @@ type StatementHook = (source: string) => void | Promise<void>;
 
 export type SqliteFile = Awaited<ReturnType<typeof createSqliteFile>>;
 
+const READ_ONLY_STATEMENT = /^(SELECT [^;]*|PRAGMA (user_version|quick_check))$/;
+
 function selectRows(database: Database, source: string, parameters: SqlValue[]) {
   const [{ columns, values } = { columns: [], values: [] }] = database.exec(source, parameters);
   return values.map((row) => Object.fromEntries(columns.map((name, index) => [name, row[index]])));
@@ -20,17 +22,19 @@ export async function createSqliteFile(initialBytes = new Uint8Array()) {
   const { Database } = await initSqlJs();
   let bytes = initialBytes;
   let activeDatabase: Database | undefined;
+  let mayHaveWritten = false;
   let statementHook: StatementHook | undefined;
 
-  // sql.js writes into the array that it is given, so it gets a copy.
-  const openDatabase = () => new Database(Uint8Array.from(bytes));
+  const openDatabase = () => new Database(new Uint8Array(bytes));
 
   function closeConnection() {
     if (!activeDatabase) return;
     // sqlite3_close rolls back, but sql.js refuses to export during a transaction. The savepoint
     // makes ROLLBACK valid when no transaction is open.
     activeDatabase.exec('SAVEPOINT closing; ROLLBACK');
-    bytes = activeDatabase.export();
+    // `export` rebuilds the file, and cannot copy a corrupt one, so it runs only after a write.
+    if (mayHaveWritten) bytes = activeDatabase.export();
+    mayHaveWritten = false;
     activeDatabase.close();
     activeDatabase = undefined;
   }
@@ -42,6 +46,7 @@ export async function createSqliteFile(initialBytes = new Uint8Array()) {
     async function runStatement(source: string, parameters: SqlValue[]) {
       await statementHook?.(source);
       if (database !== activeDatabase) throw new Error('The connection is closed.');
+      mayHaveWritten ||= !READ_ONLY_STATEMENT.test(source);
       return selectRows(database, source, parameters);
     }
     return {
