@@ -126,13 +126,15 @@ export function allocateTolerances(
 
 /** Sets the nominal. A nominal outside the part's old limits no longer has its basic size. */
 export function moveNominal(part: Part, nominal: number): Part {
+  if (part.basicSize === null) return { ...part, nominal };
   const { min, max } = getPartLimits(part);
   return { ...part, nominal, basicSize: nominal >= min && nominal <= max ? part.basicSize : null };
 }
 
 export function applyProposals(parts: Part[], proposals: Proposal[]): Part[] {
+  const proposalsByPartId = new Map(proposals.map((proposal) => [proposal.partId, proposal]));
   return parts.map((part) => {
-    const proposal = proposals.find(({ partId }) => partId === part.id);
+    const proposal = proposalsByPartId.get(part.id);
     if (!proposal) return part;
     const { nominal, halfTolerance } = proposal;
     return { ...moveNominal(part, nominal), plusTol: halfTolerance, minusTol: halfTolerance };

@@ -56,8 +56,9 @@ export function collapseOpenParts(parts: Part[]): Part[] {
 /** Returns the centring moves that an allocation can make. `part` is the part as it is now. */
 export function listAllocationCenteringMoves(stack: Stack, parts: Part[]): NominalMove[] {
   const moves = listCenteringMoves(stack, collapseOpenParts(parts));
+  const movesByPartId = new Map(moves.map((move) => [move.part.id, move]));
   return parts.flatMap((part) => {
-    const move = moves.find((candidate) => candidate.part.id === part.id);
+    const move = movesByPartId.get(part.id);
     const keepsSign = move && Math.sign(move.nominal) === Math.sign(part.nominal);
     return keepsSign ? [{ part, nominal: move.nominal }] : [];
   });

@@ -1,5 +1,10 @@
 import type { Part } from '../types/model';
-import { createTailFunction, getGapDistribution, getSupportHalfWidth } from './gap-distribution';
+import {
+  createTailFunction,
+  getGapDistribution,
+  getStandardDeviation,
+  getSupportHalfWidth,
+} from './gap-distribution';
 
 export interface DensityPoint {
   /** The deviation from the mean gap. */
@@ -20,11 +25,7 @@ export function computeDensityCurve(parts: Part[]): DensityPoint[] {
   const supportHalfWidth = getSupportHalfWidth(distribution);
   if (supportHalfWidth === 0) return [];
 
-  const variance = distribution.uniformHalfWidths.reduce(
-    (sum, halfWidth) => sum + halfWidth ** 2 / 3,
-    distribution.sigma ** 2,
-  );
-  const extent = Math.min(supportHalfWidth, VISIBLE_SIGMAS * Math.sqrt(variance));
+  const extent = Math.min(supportHalfWidth, VISIBLE_SIGMAS * getStandardDeviation(distribution));
   const binWidth = extent / HALF_BIN_COUNT;
   const computeTail = createTailFunction(distribution);
 

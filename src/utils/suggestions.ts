@@ -1,7 +1,7 @@
 import type { Method } from '../types/analysis';
 import type { Part, Stack, StackSummary } from '../types/model';
 import { allocateTolerances, applyProposals, moveNominal } from './allocate-tolerances';
-import { analyzeStack, getMethodHalf } from './analyze-stack';
+import { getMethodHalf } from './analyze-stack';
 import {
   getSizeChange,
   isValidMove,
@@ -94,9 +94,10 @@ function* generateSingleTightenings(
   parts: Part[],
   method: Method,
 ): Iterable<Candidate> {
+  const lockedParts = parts.map((part) => ({ ...part, locked: true }));
   for (const { part: target } of rankContributions(parts, method)) {
     if (target.locked) continue;
-    const isolatedParts = parts.map((part) => ({ ...part, locked: part !== target }));
+    const isolatedParts = lockedParts.map((part) => (part.id === target.id ? target : part));
     const allocation = allocateTolerances(stack, isolatedParts, { method, rule: 'equal' });
     // If the other parts exceed the budget, they also do so for every smaller contributor.
     if (allocation.budget.remaining < 0) return;
@@ -155,8 +156,9 @@ const CANDIDATE_GENERATORS: Record<SuggestionKind, CandidateGenerator> = {
   widenGap: generateWidening,
 };
 
-function isPassing({ stack, parts }: StackSummary, method: Method): boolean | undefined {
-  return analyzeStack(stack, parts)?.results[method].passes;
+function isPassing({ stack, parts }: StackSummary, method: Method): boolean {
+  const sums = sumLoop(parts);
+  return getMethodHalf(stack, sums, method) <= getDistanceToNearerLimit(stack, sums.meanGap);
 }
 
 /** Yields each change of `kind` that is verified to make a failing `method` pass, best first. */
@@ -165,7 +167,7 @@ export function* generateSuggestions(
   method: Method,
   kind: SuggestionKind,
 ): Iterable<Suggestion> {
-  if (isPassing({ stack, parts }, method) !== false) return;
+  if (parts.length === 0 || isPassing({ stack, parts }, method)) return;
   for (const candidate of CANDIDATE_GENERATORS[kind](stack, parts, method)) {
     if (isPassing(candidate.outcome, method)) yield { kind, method, ...candidate };
   }
