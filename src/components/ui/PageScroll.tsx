@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, type FlatListProps, ScrollView, StyleSheet } from 'react-native';
+
+import { layoutStyles } from './layout-styles';
+import { SPACING } from './theme';
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
+  listHeader: { paddingBottom: SPACING.md, gap: SPACING.md },
+  listFooter: { paddingTop: SPACING.md, gap: SPACING.md },
+});
+
+export const PAGE_CONTENT_STYLE = [layoutStyles.page, styles.content];
+
+/** A scrolling page of a few blocks. It is focusable so that a hardware keyboard can scroll it. */
+export function PageScroll({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={[PAGE_CONTENT_STYLE, layoutStyles.column]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A scrolling page that mounts only the rows near the viewport. */
+export function PageList<Item>({
+  contentContainerStyle,
+  ...listProps
+}: FlatListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ListHeaderComponentStyle={styles.listHeader}
+      ListFooterComponentStyle={styles.listFooter}
+      {...listProps}
+      contentContainerStyle={[PAGE_CONTENT_STYLE, contentContainerStyle]}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Toast } from './Toast';
+import { layoutStyles } from './layout-styles';
+import { SPACING } from './theme';
+import { createThemedStyles } from './theme-context';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays under the content. */
+  footer?: ReactNode;
+  /** A 'plain' footer has no surface or border of its own. */
+  footerVariant?: 'bar' | 'plain';
+  /** Keeps the footer and the toast above the keyboard. */
+  followsKeyboard?: boolean;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border },
+  footer: { paddingVertical: SPACING.md, gap: SPACING.sm },
+  pinnedBar: { borderBottomWidth: 1, paddingVertical: SPACING.sm },
+}));
+
+/** Owns the background, the side and bottom insets, the footer and the toast. */
+export function Screen({
+  children,
+  footer,
+  footerVariant = 'bar',
+  followsKeyboard = false,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+  return (
+    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+      <View style={layoutStyles.fill}>{children}</View>
+      <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: bottom }}>
+        <View
+          style={[hasFooter && footerVariant === 'bar' && styles.bar, { paddingBottom: bottom }]}
+        >
+          {hasFooter && <View style={[layoutStyles.page, styles.footer]}>{footer}</View>}
+        </View>
+        <Toast />
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+/** A full-width strip for a result that stays in view while the content scrolls. */
+export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, styles.pinnedBar]}>
+      <View style={[layoutStyles.page, layoutStyles.compactColumn]}>{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { type FieldValues, useController, useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import type { InputBoxProps } from './InputBox';
+
+export interface TextFieldOptions {
+  /** The field's path in the surrounding `FormProvider`. */
+  name: string;
+  /** The field that the keyboard's Next key moves to. Without it, the key closes the keyboard. */
+  nextName?: string;
+  isDecimal?: boolean;
+  /** Typing replaces the text. The default is true for a decimal field. */
+  selectsOnFocus?: boolean;
+  onChangeText?: (text: string) => void;
+}
+
+interface TextFieldBinding {
+  inputProps: InputBoxProps & { value: string; onChangeText: (text: string) => void };
+  errorMessage: string | undefined;
+}
+
+/** Longer text is validated as it changes, so that an oversized paste is refused at once. */
+const IMMEDIATE_VALIDATION_LENGTH = 40;
+
+/** Connects an `InputBox` to a form field. Typed text is never rewritten or truncated. */
+export function useTextField({
+  name,
+  nextName,
+  isDecimal = false,
+  selectsOnFocus = isDecimal,
+  onChangeText,
+}: TextFieldOptions): TextFieldBinding {
+  const { setFocus } = useFormContext();
+  const { field, fieldState } = useController<FieldValues>({ name });
+  const text: string = field.value;
+  return {
+    errorMessage: fieldState.error?.message,
+    inputProps: {
+      ref: field.ref,
+      value: text,
+      isInvalid: fieldState.invalid,
+      accessibilityHint: fieldState.error?.message,
+      inputMode: isDecimal ? 'decimal' : 'text',
+      // A sign that was set before the first digit must not be selected and typed over.
+      selectTextOnFocus: selectsOnFocus && text !== '−',
+      // On iOS this also adds a toolbar with that key to the decimal pad, which has no return key.
+      returnKeyType: nextName ? 'next' : 'done',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => (nextName ? setFocus(nextName) : Keyboard.dismiss()),
+      onChangeText: (changedText) => {
+        field.onChange(changedText);
+        onChangeText?.(changedText);
+        // In 'onTouched' mode, the first blur starts a field's validation.
+        if (changedText.length > IMMEDIATE_VALIDATION_LENGTH) field.onBlur();
+      },
+      // Passing through an empty field is not an error until Save.
+      onBlur: () => {
+        if (text !== '' || fieldState.isDirty) field.onBlur();
+      },
+    },
+  };
+}
