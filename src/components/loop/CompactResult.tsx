@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackAnalysis } from '../../types/analysis';
+import type { Stack } from '../../types/model';
+import { METHODS } from '../../utils/analyze-stack';
+import {
+  formatAllowedGap,
+  formatMargin,
+  formatSpan,
+  METHOD_ABBREVIATIONS,
+} from '../../utils/format-result';
+import { MiniSpanBar } from '../result/SpanBar';
+import { MethodBadge } from '../result/VerdictBadge';
+import { PinnedBar } from '../ui/Screen';
+import { Caption, Text } from '../ui/Text';
+import { layoutStyles } from '../ui/layout-styles';
+import { SPACING } from '../ui/theme';
+
+interface CompactResultProps {
+  stack: Stack;
+  analysis: StackAnalysis;
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
+  spans: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginBottom: 2,
+  },
+  span: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACING.xs },
+});
+
+/** Covers the top of the part list once the result panel has scrolled away. */
+export function CompactResult({ stack, analysis }: CompactResultProps): ReactElement {
+  const { decimals } = stack;
+  // The wider span is the first to cross a limit, so its margin is the one to show.
+  const widerMethod = analysis.rssHalf > analysis.wcHalf ? 'rss' : 'worstCase';
+  const widerResult = analysis.results[widerMethod];
+  return (
+    <View role="summary" aria-label="Pinned result" style={styles.overlay}>
+      <PinnedBar>
+        <View style={styles.spans}>
+          {METHODS.map((method) => (
+            <View key={method} style={styles.span}>
+              <MethodBadge method={method} passes={analysis.results[method].passes} />
+              <Text weight="medium">{formatSpan(analysis.results[method], decimals)}</Text>
+            </View>
+          ))}
+        </View>
+        <MiniSpanBar stack={stack} analysis={analysis} />
+        <View style={layoutStyles.spreadRow}>
+          <Caption color={widerResult.passes ? 'textMuted' : 'fail'}>
+            {`${METHOD_ABBREVIATIONS[widerMethod]} ${formatMargin(widerResult, decimals).toLowerCase()}`}
+          </Caption>
+          <Caption>{`Allowed ${formatAllowedGap(stack, decimals)}`}</Caption>
+        </View>
+      </PinnedBar>
+    </View>
+  );
+}

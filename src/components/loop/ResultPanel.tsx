@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackAnalysis } from '../../types/analysis';
+import type { Part, Stack } from '../../types/model';
+import { METHODS } from '../../utils/analyze-stack';
+import { formatFixed, NO_VALUE } from '../../utils/format-number';
+import { formatCoverage, formatRate } from '../../utils/format-rate';
+import { DEFAULT_K_FACTOR } from '../../utils/limits';
+import { getStackPath } from '../../utils/routes';
+import { MethodRow } from '../result/MethodRow';
+import { describeSpans, SpanBar } from '../result/SpanBar';
+import { Card, Divider } from '../ui/Card';
+import { HeadlineValue } from '../ui/HeadlineValue';
+import { Icon } from '../ui/Icon';
+import { Caption, Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { layoutStyles } from '../ui/layout-styles';
+import { SPACING } from '../ui/theme';
+
+interface ResultPanelProps {
+  stack: Stack;
+  parts: Part[];
+  analysis: StackAnalysis | null;
+  rejectPpm: number;
+}
+
+interface GapFigureProps {
+  label: string;
+  gap: number | undefined;
+  stack: Stack;
+  align: 'flex-start' | 'flex-end';
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.sm },
+  panelWithLink: { paddingBottom: 0 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
+  rate: { flexGrow: 1, flexBasis: 150 },
+  linkArea: { marginTop: SPACING.xs },
+});
+
+function GapFigure({ label, gap, stack, align }: GapFigureProps): ReactElement {
+  return (
+    <View accessible style={[layoutStyles.grow, layoutStyles.shrink, { alignItems: align }]}>
+      <Caption>{label}</Caption>
+      {gap === undefined ? (
+        <HeadlineValue value={NO_VALUE} color="textMuted" />
+      ) : (
+        <HeadlineValue value={formatFixed(gap, stack.decimals)} suffix={stack.unit} />
+      )}
+    </View>
+  );
+}
+
+function explainWideRss(stack: Stack, parts: Part[]): string {
+  const isCausedByUniformPart =
+    stack.kFactor <= DEFAULT_K_FACTOR && parts.some((part) => part.distribution === 'uniform');
+  const limits = isCausedByUniformPart ? 'a uniform part’s limits' : 'the parts’ limits';
+  return `RSS is wider than worst case because k·σ reaches past ${limits}.`;
+}
+
+export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelProps): ReactElement {
+  return (
+    <Card style={[styles.panel, analysis && styles.panelWithLink]}>
+      <View style={styles.figures}>
+        <GapFigure
+          label="Nominal gap"
+          gap={analysis?.nominalGap}
+          stack={stack}
+          align="flex-start"
+        />
+        <GapFigure label="Mean gap" gap={analysis?.meanGap} stack={stack} align="flex-end" />
+      </View>
+      <Touchable
+        aria-label={describeSpans(stack, analysis)}
+        accessibilityHint="Edits the allowed gap"
+        onPress={() => router.navigate(getStackPath(stack.id, 'edit'))}
+      >
+        <SpanBar stack={stack} analysis={analysis} />
+      </Touchable>
+      {METHODS.map((method) => (
+        <MethodRow key={method} stack={stack} analysis={analysis} method={method} />
+      ))}
+      {stack.kFactor < DEFAULT_K_FACTOR && (
+        <Caption color="warning">{`${formatCoverage(stack.kFactor)}.`}</Caption>
+      )}
+      {analysis && analysis.rssHalf > analysis.wcHalf && (
+        <Caption>{explainWideRss(stack, parts)}</Caption>
+      )}
+      {analysis && (
+        <View style={styles.linkArea}>
+          <Divider />
+          <Touchable
+            aria-label={`Analysis. Predicted outside ${formatRate(rejectPpm)}`}
+            onPress={() => router.navigate(getStackPath(stack.id, 'analysis'))}
+            style={styles.link}
+          >
+            <View style={[layoutStyles.fill, layoutStyles.spreadRow]}>
+              <Text color="textMuted" style={styles.rate}>
+                Predicted outside <Text weight="semibold">{formatRate(rejectPpm)}</Text>
+              </Text>
+              <Text weight="medium" color="accent">
+                Analysis
+              </Text>
+            </View>
+            <Icon name="chevron-right" color="accent" />
+          </Touchable>
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useStackActions, useStackState } from '../../services/services-context';
+import { getNextEntry } from '../../utils/undo-history';
+import { IconButton } from '../ui/IconButton';
+
+export function UndoButton({ stackId }: { stackId: string }): ReactElement {
+  const { restoreSnapshot } = useStackActions();
+  const changeLabel = useStackState(({ history }) => getNextEntry(history, 'undo', stackId)?.label);
+  return (
+    <IconButton
+      icon="undo"
+      label="Undo"
+      accessibilityHint={changeLabel}
+      disabled={changeLabel === undefined}
+      onPress={() => restoreSnapshot(stackId, 'undo')}
+    />
+  );
+}
