@@ -1,0 +1,45 @@
+import type { StackSummary } from '../../types/model';
+import { formatEntered, formatShare } from '../../utils/format-number';
+import { formatAllowedGap, formatPartSize, formatTolerance } from '../../utils/format-result';
+import {
+  getOpenToleranceRatio,
+  type Suggestion,
+  type SuggestionKind,
+} from '../../utils/suggestions';
+
+export const SUGGESTION_TITLES: Record<SuggestionKind, string> = {
+  moveNominal: 'Move one nominal',
+  tightenOne: 'Tighten one part',
+  tightenAll: 'Tighten every open part',
+  centerAndTighten: 'Centre the gap, then tighten',
+  widenGap: 'Accept a wider gap',
+};
+
+/** Describes the change to the suggestion's one part, without the part's name. */
+export function describePartChange({ kind, partChange, outcome }: Suggestion): string {
+  if (!partChange) return '';
+  const { before, after } = partChange;
+  const { decimals } = outcome.stack;
+  if (kind !== 'tightenOne') {
+    return `${formatEntered(before.nominal, decimals)} to ${formatEntered(after.nominal, decimals)}`;
+  }
+  const formatValue = before.nominal === after.nominal ? formatTolerance : formatPartSize;
+  return `${formatValue(before, decimals)} to ${formatValue(after, decimals)}`;
+}
+
+export function describeSuggestion(suggestion: Suggestion, current: StackSummary): string {
+  const { stack, parts } = suggestion.outcome;
+  const partText = `${suggestion.partChange?.before.name} ${describePartChange(suggestion)}`;
+  const formatRatio = (): string => formatShare(getOpenToleranceRatio(current.parts, parts));
+  switch (suggestion.kind) {
+    case 'moveNominal':
+    case 'tightenOne':
+      return partText;
+    case 'tightenAll':
+      return `To ${formatRatio()} of its tolerance`;
+    case 'centerAndTighten':
+      return `${partText}, open parts to ${formatRatio()}`;
+    case 'widenGap':
+      return `Allow ${formatAllowedGap(stack, stack.decimals)} ${stack.unit}`;
+  }
+}
