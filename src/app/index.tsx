@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { StackListScreen } from '../components/stack-list/StackListScreen';
+
+export default function StackListRoute(): ReactElement {
+  return <StackListScreen />;
+}
