@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Line, Path } from 'react-native-svg';
 
 import type { StackSummary } from '../../types/model';
 import { createGapScale } from '../../utils/chart-layout';
@@ -18,43 +18,50 @@ interface DensityChartProps extends StackSummary {
 }
 
 const HEIGHT = 124;
-const BASELINE = HEIGHT - 1;
-const PEAK = 10;
+const BASELINE_Y = HEIGHT - 1;
+const PEAK_Y = 10;
 const SIDE_PADDING = 0.05;
 
-const styles = StyleSheet.create({
-  plot: { height: HEIGHT },
-  curve: { position: 'absolute', inset: 0 },
-});
+const styles = StyleSheet.create({ plot: { height: HEIGHT } });
+
+function createLinePath(points: Point[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
 
 /** The exact density of the gap over the allowed band, red where it is outside. */
 export function DensityChart({ stack, parts, meanGap }: DensityChartProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const createLinePath = (line: Point[]): string =>
-    `M${line.map(({ x, y }) => `${(x * width).toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
   const curve = useMemo(() => computeDensityCurve(parts), [parts]);
   const extent = curve.at(-1)?.offset ?? 0;
+  const hasVariation = extent > 0;
   const scale = createGapScale(stack, [meanGap - extent, meanGap + extent], SIDE_PADDING);
+  const getX = (offset: number): number => scale.getPosition(meanGap + offset) * width;
   const peakDensity = Math.max(...curve.map(({ density }) => density));
-  const points: Point[] = [
-    { x: 0, y: BASELINE },
-    ...curve.map(({ offset, density }) => ({
-      x: scale.getPosition(meanGap + offset),
-      y: BASELINE - (density / peakDensity) * (BASELINE - PEAK),
-    })),
-    { x: 1, y: BASELINE },
-  ];
+  const points = curve.map(({ offset, density }) => ({
+    x: getX(offset),
+    y: BASELINE_Y - (density / peakDensity) * (BASELINE_Y - PEAK_Y),
+  }));
+
+  const [curveStart, curveEnd] = [getX(-extent), getX(extent)];
+  const clampToCurve = (position: number): number =>
+    Math.min(Math.max(position * width, curveStart), curveEnd);
+  const [insideStart, insideEnd] = [clampToCurve(scale.band.min), clampToCurve(scale.band.max)];
   const outsideColors = { stroke: colors.fail, fill: colors.failMuted };
   const regions = [
-    { start: 0, end: scale.band.min, ...outsideColors },
-    { start: scale.band.max, end: 1, ...outsideColors },
-    { start: scale.band.min, end: scale.band.max, stroke: colors.accent, fill: colors.accentMuted },
+    { key: 'below', start: curveStart, end: insideStart, ...outsideColors },
+    { key: 'above', start: insideEnd, end: curveEnd, ...outsideColors },
+    {
+      key: 'inside',
+      start: insideStart,
+      end: insideEnd,
+      stroke: colors.accent,
+      fill: colors.accentMuted,
+    },
   ].filter(({ start, end }) => end > start);
-  const meanX = scale.getPosition(meanGap);
-  const hasVariation = curve.length > 0;
+
   const formatLength = (length: number): string => formatFixed(length, stack.decimals);
-  const shape = hasVariation
+  const spread = hasVariation
     ? `nearly all between ${formatLength(meanGap - extent)} and ${formatLength(meanGap + extent)}`
     : 'with no variation';
 
@@ -62,27 +69,27 @@ export function DensityChart({ stack, parts, meanGap }: DensityChartProps): Reac
     <View
       accessible
       role="img"
-      aria-label={`Distribution of the gap: mean ${formatLength(meanGap)} ${stack.unit}, ${shape}. Allowed gap ${formatAllowedGap(stack, stack.decimals)}.`}
+      aria-label={`Distribution of the gap: mean ${formatLength(meanGap)} ${stack.unit}, ${spread}. Allowed gap ${formatAllowedGap(stack, stack.decimals)}.`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={layoutStyles.compactColumn}
     >
       <AllowedBand limits={stack} scale={scale} style={styles.plot}>
-        <View
-          style={styles.curve}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        >
+        <View style={StyleSheet.absoluteFill}>
           <Svg width={width} height={HEIGHT}>
-            {regions.map(({ start, end, stroke, fill }) => {
+            <Line
+              x1={0}
+              x2={width}
+              y1={BASELINE_Y}
+              y2={BASELINE_Y}
+              stroke={colors.border}
+              strokeWidth={2}
+            />
+            {regions.map(({ key, start, end, stroke, fill }) => {
               const line = clipPolyline(points, start, end);
+              const area = [{ x: start, y: BASELINE_Y }, ...line, { x: end, y: BASELINE_Y }];
               return (
-                <G key={`${start} ${end}`}>
-                  <Path
-                    d={createLinePath([
-                      { x: start, y: BASELINE },
-                      ...line,
-                      { x: end, y: BASELINE },
-                    ])}
-                    fill={fill}
-                  />
+                <G key={key}>
+                  <Path d={createLinePath(area)} fill={fill} />
                   <Path
                     d={createLinePath(line)}
                     fill="none"
@@ -93,13 +100,13 @@ export function DensityChart({ stack, parts, meanGap }: DensityChartProps): Reac
                 </G>
               );
             })}
-            <Path
-              d={createLinePath([
-                { x: meanX, y: PEAK },
-                { x: meanX, y: BASELINE },
-              ])}
+            <Line
+              x1={getX(0)}
+              x2={getX(0)}
+              y1={PEAK_Y}
+              y2={BASELINE_Y}
               stroke={colors.text}
-              strokeWidth={hasVariation ? 1 : 3}
+              strokeWidth={hasVariation ? 1 : 4}
               strokeDasharray={hasVariation ? '3 3' : undefined}
             />
           </Svg>

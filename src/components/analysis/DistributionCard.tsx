@@ -40,7 +40,11 @@ export function DistributionCard({ stack, parts, analysis }: DistributionCardPro
     <Card>
       <View accessible>
         <Caption>Predicted outside the allowed gap</Caption>
-        <HeadlineValue value={figure} suffix={`${unit} · ${formatOdds(totalPpm)}`} />
+        {unit === '%' ? (
+          <HeadlineValue value={`${figure}%`} suffix={formatOdds(totalPpm)} />
+        ) : (
+          <HeadlineValue value={figure} suffix={`${unit} · ${formatOdds(totalPpm)}`} />
+        )}
       </View>
       <DensityChart stack={stack} parts={parts} meanGap={analysis.meanGap} />
       <View style={styles.statistics}>

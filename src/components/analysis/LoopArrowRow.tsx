@@ -30,7 +30,7 @@ const useStyles = createThemedStyles((colors) => ({
   // A guide line starts at the arrow of the row above, and ends at this row's arrow.
   guide: {
     position: 'absolute',
-    top: -TRACK_HEIGHT / 2,
+    top: (MARKER_SIZE - TRACK_HEIGHT) / 2,
     bottom: TRACK_HEIGHT / 2,
     width: 1,
     marginLeft: -0.5,

@@ -24,12 +24,12 @@ interface TableRowProps {
 }
 
 const COLUMN_NAMES = ['Midpoint', 'Half', 'σ'];
-const MIN_NAME_WIDTH = 68;
+const MIN_NAME_WIDTH = 60;
 /** σ is irrational, so it gets extra digits for the sum of squares to be checked by hand. */
 const SIGMA_EXTRA_DECIMALS = 2;
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
   header: { paddingTop: 0 },
   part: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   sum: { borderTopWidth: 1, borderColor: colors.textMuted },

@@ -45,7 +45,13 @@ export function BuildsSummaryCard({ stack, parts, summary }: BuildsSummaryCardPr
         </Caption>
       </View>
       <View accessible role="img" aria-label={plotDescription} style={layoutStyles.compactColumn}>
-        <DotPlot limits={stack} scale={scale} dots={dots} verticalPadding={15} />
+        <DotPlot
+          limits={stack}
+          scale={scale}
+          dots={dots}
+          mean={measuredMean}
+          verticalPadding={15}
+        />
         <LimitLabels stack={stack} scale={scale} />
       </View>
     </Card>

@@ -4,12 +4,15 @@ import { View } from 'react-native';
 import type { GapLimits } from '../../types/model';
 import { assignDotRows, type GapScale, toPercentage } from '../../utils/chart-layout';
 import { AllowedBand } from '../result/AllowedBand';
+import { Interval } from '../result/Interval';
 import { createThemedStyles } from '../ui/theme-context';
 
 interface DotPlotProps {
   limits: GapLimits;
   scale: GapScale;
   dots: { value: number; isInside: boolean }[];
+  /** Drawn as a line. */
+  mean: number | null;
   verticalPadding: number;
 }
 
@@ -32,13 +35,20 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     zIndex: 1,
   },
+  meanLine: { top: 0, bottom: 0, width: 1, marginLeft: -0.5, backgroundColor: colors.textMuted },
   inside: { backgroundColor: colors.pass },
   // An outside value also differs in shape, for users who cannot tell the colours apart.
   outside: { backgroundColor: colors.fail, borderRadius: 3, transform: [{ rotate: '45deg' }] },
 }));
 
 /** Measured values on their allowed band. The caller provides the text equivalent. */
-export function DotPlot({ limits, scale, dots, verticalPadding }: DotPlotProps): ReactElement {
+export function DotPlot({
+  limits,
+  scale,
+  dots,
+  mean,
+  verticalPadding,
+}: DotPlotProps): ReactElement {
   const styles = useStyles();
   const rowIndexes = assignDotRows(
     dots.map(({ value }) => scale.getPosition(value)),
@@ -47,6 +57,7 @@ export function DotPlot({ limits, scale, dots, verticalPadding }: DotPlotProps):
   const height = DOT_SIZE + Math.max(0, ...rowIndexes) * ROW_HEIGHT + 2 * verticalPadding;
   return (
     <AllowedBand limits={limits} scale={scale} style={{ height }}>
+      {mean !== null && <Interval start={scale.getPosition(mean)} style={styles.meanLine} />}
       {dots.map(({ value, isInside }, index) => (
         <View
           key={index}

@@ -62,7 +62,8 @@ export function PartStatisticsRow({
               value,
               isInside: getLimitExcess(part, value) === 0,
             }))}
-            verticalPadding={4}
+            mean={statistics.mean}
+            verticalPadding={5}
           />
         )}
         {statistics && statistics.outOfLimitCount > 0 && (

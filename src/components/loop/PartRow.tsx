@@ -26,7 +26,7 @@ interface PartRowProps extends RowPosition {
 const DISTRIBUTION_NAMES: Record<Distribution, string> = { normal: 'Normal', uniform: 'Uniform' };
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingRight: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', paddingRight: SPACING.xs },
   summary: {
     flex: 1,
     justifyContent: 'center',

@@ -39,7 +39,7 @@ const DECIMAL_SEGMENTS = Array.from({ length: MAX_DISPLAY_DECIMALS + 1 }, (_, va
 function describeUnitChange({ stack, parts }: StackRecord, unit: Unit): string {
   const length = parts[0]?.nominal ?? stack.gapMax ?? stack.gapMin ?? 0;
   const example = formatEntered(length, stack.decimals);
-  return `Values are relabelled, not converted. ${example} ${stack.unit} becomes ${example} ${unit}.`;
+  return `Values are relabelled, not converted.\n${example} ${stack.unit} becomes ${example} ${unit}.`;
 }
 
 /** Edits the stack of `record`, or creates a stack if there is none. */

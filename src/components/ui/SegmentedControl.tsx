@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
@@ -22,6 +22,9 @@ export interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
 }
+
+/** The average width of a label's character at the default text size. */
+const CHARACTER_WIDTH = 7.5;
 
 const useStyles = createThemedStyles((colors) => ({
   besideLabel: { minWidth: 48 },
@@ -48,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
-/** Segments share the spare width equally, and wrap under large text. */
+/** Segments have equal widths, and wrap if the longest label needs more than its share. */
 export function SegmentedControl<Value extends string | number>({
   label,
   labelPosition = 'above',
@@ -57,7 +60,10 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isBeside = labelPosition === 'beside';
+  const longestLabelLength = Math.max(...segments.map((segment) => segment.label.length));
+  const flexBasis = longestLabelLength * CHARACTER_WIDTH * fontScale;
   return (
     <View style={isBeside ? layoutStyles.wrappingRow : layoutStyles.compactColumn}>
       {labelPosition !== 'hidden' && (
@@ -78,7 +84,7 @@ export function SegmentedControl<Value extends string | number>({
               aria-label={segment.label}
               aria-checked={isSelected}
               onPress={() => !isSelected && onChange(segment.value)}
-              style={styles.segment}
+              style={[styles.segment, { flexBasis }]}
             >
               <View style={[styles.face, isSelected && styles.selectedFace]}>
                 {segment.icon && <Icon name={segment.icon} color={color} size={16} />}

@@ -17,19 +17,19 @@ interface SwitchRowProps {
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={layoutStyles.row}>
-      <Touchable
-        role="none"
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onChange(!value)}
-        style={layoutStyles.fill}
-      >
+    <Touchable
+      role="none"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      style={layoutStyles.row}
+    >
+      <View style={layoutStyles.fill}>
         <Text variant="heading" weight="medium">
           {label}
         </Text>
         <Caption>{description}</Caption>
-      </Touchable>
+      </View>
       <Switch
         aria-label={label}
         value={value}
@@ -37,6 +37,6 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         trackColor={{ true: colors.accent, false: colors.switchTrack }}
         thumbColor={colors.switchThumb}
       />
-    </View>
+    </Touchable>
   );
 }
