@@ -14,9 +14,12 @@ export function openDeviceDatabase(): Promise<SqlConnection> {
 
 export function playHapticTick(): void {
   // On Android, selectionAsync needs the VIBRATE permission, which the app does not request.
-  void (Platform.OS === 'android'
-    ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
-    : selectionAsync());
+  const feedback =
+    Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+      : selectionAsync();
+  // The edit does not depend on the feedback, which a device without a haptic engine rejects.
+  feedback.catch(() => undefined);
 }
 
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {

@@ -8,8 +8,8 @@ import { formatFixed, NO_VALUE } from '../../utils/format-number';
 import { formatMargin } from '../../utils/format-result';
 import { HeadlineValue } from '../ui/HeadlineValue';
 import { Caption } from '../ui/Text';
+import { useChangeAnnouncement } from '../ui/announcements';
 import { layoutStyles } from '../ui/layout-styles';
-import { useChangeAnnouncement } from '../ui/use-change-announcement';
 import { BuildBadge, getBuildStatusLabel } from './BuildBadge';
 import { type BuildFormValues, createMeasuresSchema, getSizeKey } from './build-schema';
 

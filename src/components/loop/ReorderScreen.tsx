@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices, useStackActions } from '../../services/services-context';
 import type { Part, StackRecord } from '../../types/model';
@@ -11,6 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { PageList } from '../ui/PageScroll';
 import { Screen } from '../ui/Screen';
 import { Caption, Text } from '../ui/Text';
+import { announceMessage } from '../ui/announcements';
 import { useCloseScreen } from '../ui/navigation-hooks';
 import { SPACING } from '../ui/theme';
 
@@ -36,9 +37,7 @@ const ReorderRow = memo(function ReorderRow({
   function handleMove(offset: number): void {
     playHapticTick();
     void movePart(part.stackId, part.id, offset);
-    AccessibilityInfo.announceForAccessibility(
-      `${part.name} is now ${part.position + offset + 1} of ${partCount}`,
-    );
+    announceMessage(`${part.name} is now ${part.position + offset + 1} of ${partCount}`);
   }
 
   return (

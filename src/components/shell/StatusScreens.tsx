@@ -41,7 +41,7 @@ export function LoadingScreen(): ReactElement {
   return (
     <View style={useStyles().screen}>
       <Animated.View style={DELAYED_FADE_IN}>
-        <ActivityIndicator aria-label="Loading" size="large" color={useColors().accent} />
+        <ActivityIndicator accessibilityLabel="Loading" size="large" color={useColors().accent} />
       </Animated.View>
     </View>
   );

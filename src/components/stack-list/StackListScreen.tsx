@@ -104,6 +104,7 @@ export function StackListScreen(): ReactElement {
           keyExtractor={({ summary }) => summary.stack.id}
           renderItem={renderCard}
           initialNumToRender={6}
+          keyboardDismissMode="on-drag"
           ItemSeparatorComponent={CardSeparator}
           ListEmptyComponent={
             <View>

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import { Caption } from './Text';
+import { announceMessage } from './announcements';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
   return message ? <Caption color="fail">{message}</Caption> : null;
 }

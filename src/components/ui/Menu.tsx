@@ -56,7 +56,7 @@ export function Menu({ label, items, onClose }: MenuProps): ReactElement {
   usePreventRemove(true, onClose);
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={onClose}

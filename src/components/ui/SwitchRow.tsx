@@ -31,7 +31,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         <Caption>{description}</Caption>
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         trackColor={{ true: colors.accent, false: colors.switchTrack }}

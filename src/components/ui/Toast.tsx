@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useStackActions, useStackState } from '../../services/services-context';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { announceMessage } from './announcements';
 import { layoutStyles } from './layout-styles';
 import { RADIUS, SPACING } from './theme';
 import { createThemedStyles } from './theme-context';
@@ -33,7 +34,7 @@ export function Toast(): ReactElement | null {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(dismissToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);

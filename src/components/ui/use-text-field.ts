@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { type FieldValues, useController, useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -32,6 +33,7 @@ export function useTextField({
 }: TextFieldOptions): TextFieldBinding {
   const { setFocus } = useFormContext();
   const { field, fieldState } = useController<FieldValues>({ name });
+  const [isEditing, setIsEditing] = useState(false);
   const text: string = field.value;
   return {
     errorMessage: fieldState.error?.message,
@@ -41,20 +43,22 @@ export function useTextField({
       isInvalid: fieldState.invalid,
       accessibilityHint: fieldState.error?.message,
       inputMode: isDecimal ? 'decimal' : 'text',
-      // A sign that was set before the first digit must not be selected and typed over.
-      selectTextOnFocus: selectsOnFocus && text !== '−',
+      // An edit in progress, such as a sign set before the first digit, must not be typed over.
+      selectTextOnFocus: selectsOnFocus && !isEditing,
       // On iOS this also adds a toolbar with that key to the decimal pad, which has no return key.
       returnKeyType: nextName ? 'next' : 'done',
       submitBehavior: 'submit',
       onSubmitEditing: () => (nextName ? setFocus(nextName) : Keyboard.dismiss()),
       onChangeText: (changedText) => {
+        setIsEditing(true);
         field.onChange(changedText);
         onChangeText?.(changedText);
         // In 'onTouched' mode, the first blur starts a field's validation.
         if (changedText.length > IMMEDIATE_VALIDATION_LENGTH) field.onBlur();
       },
-      // Passing through an empty field is not an error until Save.
       onBlur: () => {
+        setIsEditing(false);
+        // Passing through an empty field is not an error until Save.
         if (text !== '' || fieldState.isDirty) field.onBlur();
       },
     },

@@ -74,6 +74,8 @@ export function createStackPersistence(
       if (record === null) await repository.deleteStack(stackId);
       else await repository.saveChanges(diffRecords(findRecord(savedStacks, stackId), record));
       savedStacks = replaceEntry(savedStacks, stackId, record);
+      // A failure's toast would be untrue once a retry has succeeded.
+      if (state.getState().toast?.tone === 'error') state.setState({ toast: null });
     });
   }
 
