@@ -31,7 +31,14 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginBottom: 2,
   },
-  span: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACING.xs },
+  span: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACING.xs,
+  },
 });
 
 /** Covers the top of the part list once the result panel has scrolled away. */

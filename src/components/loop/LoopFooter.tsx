@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MAX_PART_COUNT } from '../../utils/limits';
@@ -13,10 +13,7 @@ interface LoopFooterProps {
   partCount: number;
 }
 
-export const LoopFooter = memo(function LoopFooter({
-  stackId,
-  partCount,
-}: LoopFooterProps): ReactElement {
+export function LoopFooter({ stackId, partCount }: LoopFooterProps): ReactElement {
   const isFull = partCount >= MAX_PART_COUNT;
   return (
     <>
@@ -43,4 +40,4 @@ export const LoopFooter = memo(function LoopFooter({
       </View>
     </>
   );
-});
+}

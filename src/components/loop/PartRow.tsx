@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStackActions } from '../../services/services-context';
-import type { Distribution, Part } from '../../types/model';
+import type { Distribution, Part, ToleranceSide } from '../../types/model';
 import { formatEntered } from '../../utils/format-number';
 import { getPartPath } from '../../utils/routes';
 import { LockButton } from '../result/LockButton';
@@ -15,7 +15,7 @@ import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 import { ToleranceStepper } from './ToleranceStepper';
 
-interface PartRowProps extends RowPosition {
+export interface PartRowProps extends RowPosition {
   part: Part;
   /** Formatted, so that a row re-renders only when its displayed share changes. */
   shareText: string;
@@ -23,6 +23,7 @@ interface PartRowProps extends RowPosition {
   stepSize: number;
 }
 
+const TOLERANCE_SIDES: ToleranceSide[] = ['plusTol', 'minusTol'];
 const DISTRIBUTION_NAMES: Record<Distribution, string> = { normal: 'Normal', uniform: 'Uniform' };
 
 const styles = StyleSheet.create({
@@ -82,8 +83,18 @@ export const PartRow = memo(function PartRow({
         <LockButton part={part} onPress={() => toggleLock(part.stackId, part.id)} />
       </View>
       <View style={styles.steppers}>
-        <ToleranceStepper part={part} side="plusTol" decimals={decimals} stepSize={stepSize} />
-        <ToleranceStepper part={part} side="minusTol" decimals={decimals} stepSize={stepSize} />
+        {TOLERANCE_SIDES.map((side) => (
+          <ToleranceStepper
+            key={side}
+            stackId={part.stackId}
+            partId={part.id}
+            partName={part.name}
+            side={side}
+            tolerance={part[side]}
+            decimals={decimals}
+            stepSize={stepSize}
+          />
+        ))}
       </View>
     </CardRow>
   );

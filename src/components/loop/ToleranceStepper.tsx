@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useServices, useStackActions } from '../../services/services-context';
-import type { Part, ToleranceSide } from '../../types/model';
+import type { ToleranceSide } from '../../types/model';
 import { formatEntered } from '../../utils/format-number';
 import { MAX_MAGNITUDE } from '../../utils/limits';
 import { Text } from '../ui/Text';
@@ -11,7 +11,10 @@ import { createThemedStyles } from '../ui/theme-context';
 import { RepeatButton } from './RepeatButton';
 
 interface ToleranceStepperProps {
-  part: Part;
+  stackId: string;
+  partId: string;
+  partName: string;
+  tolerance: number;
   side: ToleranceSide;
   decimals: number;
   stepSize: number;
@@ -40,7 +43,10 @@ const useStyles = createThemedStyles((colors) => ({
 }));
 
 export const ToleranceStepper = memo(function ToleranceStepper({
-  part,
+  stackId,
+  partId,
+  partName,
+  tolerance,
   side,
   decimals,
   stepSize,
@@ -48,12 +54,12 @@ export const ToleranceStepper = memo(function ToleranceStepper({
   const styles = useStyles();
   const { playHapticTick } = useServices();
   const { stepPart } = useStackActions();
-  const label = `${part.name} ${SIDES[side].name} tolerance`;
-  const valueText = `${SIDES[side].sign}${formatEntered(part[side], decimals)}`;
+  const label = `${partName} ${SIDES[side].name} tolerance`;
+  const valueText = `${SIDES[side].sign}${formatEntered(tolerance, decimals)}`;
 
   function applyStep(step: number): void {
     playHapticTick();
-    void stepPart(part.stackId, part.id, side, step);
+    void stepPart(stackId, partId, side, step);
   }
 
   return (
@@ -61,7 +67,7 @@ export const ToleranceStepper = memo(function ToleranceStepper({
       <RepeatButton
         icon="arrow-collapse-horizontal"
         label={`Tighten ${label}`}
-        disabled={part[side] === 0}
+        disabled={tolerance === 0}
         onStep={() => applyStep(-stepSize)}
       />
       <View
@@ -80,7 +86,7 @@ export const ToleranceStepper = memo(function ToleranceStepper({
       <RepeatButton
         icon="arrow-expand-horizontal"
         label={`Loosen ${label}`}
-        disabled={part[side] === MAX_MAGNITUDE}
+        disabled={tolerance === MAX_MAGNITUDE}
         onStep={() => applyStep(stepSize)}
       />
     </View>

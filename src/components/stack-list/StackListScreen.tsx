@@ -3,7 +3,6 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStackState } from '../../services/services-context';
 import { HELP_PATH, NEW_STACK_PATH } from '../../utils/routes';
 import { searchStacks, type StackMatch } from '../../utils/search-stacks';
 import { Button } from '../ui/Button';
@@ -17,6 +16,7 @@ import { SPACING } from '../ui/theme';
 import { MAX_QUERY_LENGTH, SearchField } from './SearchField';
 import { StackCard } from './StackCard';
 import { StackIllustration } from './StackIllustration';
+import { useListedStacks } from './use-listed-stacks';
 import { useOpenExample } from './use-open-example';
 
 /** A shorter list fits on about one screen, and needs no search. */
@@ -48,7 +48,7 @@ function NewStackButton(): ReactElement {
 }
 
 export function StackListScreen(): ReactElement {
-  const stacks = useStackState((state) => state.stacks);
+  const stacks = useListedStacks();
   const openExample = useOpenExample();
   const { top } = useSafeAreaInsets();
   const [query, setQuery] = useState('');

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { getLongNumberFontScale } from './Text';
 import { useFieldStyles } from './field-styles';
 import { useColors } from './theme-context';
 
@@ -32,6 +33,7 @@ export function InputBox({
         autoCorrect={false}
         autoComplete="off"
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={getLongNumberFontScale(inputProps.value)}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, VirtualizedList, type VirtualizedListProps } from 'react-native';
 
 import { layoutStyles } from './layout-styles';
 import { SPACING } from './theme';
+
+export type PageListProps<Item> = VirtualizedListProps<Item> & { data: Item[] };
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
@@ -21,13 +23,26 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** A scrolling page that mounts only the rows near the viewport. */
+function getItem<Item>(items: Item[], index: number): Item {
+  return items[index] as Item;
+}
+
+function getItemCount(items: unknown[]): number {
+  return items.length;
+}
+
+/**
+ * A scrolling page that mounts only the rows near the viewport. It does not use `FlatList`, which
+ * wraps `renderItem` anew on each render and so re-renders every cell.
+ */
 export function PageList<Item>({
   contentContainerStyle,
   ...listProps
-}: FlatListProps<Item>): ReactElement {
+}: PageListProps<Item>): ReactElement {
   return (
-    <FlatList
+    <VirtualizedList<Item>
+      getItem={getItem}
+      getItemCount={getItemCount}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
       maxToRenderPerBatch={4}

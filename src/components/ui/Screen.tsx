@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,27 +25,31 @@ const useStyles = createThemedStyles((colors) => ({
   pinnedBar: { borderBottomWidth: 1, paddingVertical: SPACING.sm },
 }));
 
-/** Owns the background, the side and bottom insets, the footer and the toast. */
-export function Screen({
-  children,
+const ScreenBottom = memo(function ScreenBottom({
   footer,
   footerVariant = 'bar',
   followsKeyboard = false,
-}: ScreenProps): ReactElement {
+}: Omit<ScreenProps, 'children'>): ReactElement {
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
   return (
-    <View style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+    <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: bottom }}>
+      <View style={[hasFooter && footerVariant === 'bar' && styles.bar, { paddingBottom: bottom }]}>
+        {hasFooter && <View style={[layoutStyles.page, styles.footer]}>{footer}</View>}
+      </View>
+      <Toast />
+    </KeyboardStickyView>
+  );
+});
+
+/** Owns the background, the side and bottom insets, the footer and the toast. */
+export function Screen({ children, ...bottomProps }: ScreenProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View style={[useStyles().screen, { paddingLeft: left, paddingRight: right }]}>
       <View style={layoutStyles.fill}>{children}</View>
-      <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: bottom }}>
-        <View
-          style={[hasFooter && footerVariant === 'bar' && styles.bar, { paddingBottom: bottom }]}
-        >
-          {hasFooter && <View style={[layoutStyles.page, styles.footer]}>{footer}</View>}
-        </View>
-        <Toast />
-      </KeyboardStickyView>
+      <ScreenBottom {...bottomProps} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -17,12 +17,22 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-/** Only the largest variants are capped. All other text grows with the system setting. */
+/** Only the largest variants and long numbers are capped. Other text follows the system. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   headline: 1.3,
   title: 1.4,
   subtitle: 1.5,
 };
+
+/** A number this long would break across lines under large text, and read as two numbers. */
+const LONG_NUMBER_PATTERN = /[\d.+−/]{8,}/;
+const LONG_NUMBER_MAX_FONT_SCALE = 1.3;
+
+/** Returns the cap on the system text size for `content`, if it holds a long number. */
+export function getLongNumberFontScale(content: ReactNode): number | undefined {
+  const hasLongNumber = typeof content === 'string' && LONG_NUMBER_PATTERN.test(content);
+  return hasLongNumber ? LONG_NUMBER_MAX_FONT_SCALE : undefined;
+}
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 const styles = StyleSheet.create({
@@ -35,7 +45,7 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
 });
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'text',
@@ -46,7 +56,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={getLongNumberFontScale(textProps.children) ?? MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,
@@ -58,7 +68,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 export function Caption(props: Omit<TextProps, 'variant'>): ReactElement {
   return <Text variant="caption" color="textMuted" {...props} />;
