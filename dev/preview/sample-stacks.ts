@@ -112,7 +112,7 @@ function createShowcase(): StackRecord[] {
 function createEdgeCases(): StackRecord[] {
   const fiftyParts = createLongLoop(50, 0);
   const extremeParts = [
-    createPart(LONG_NAME.slice(0, 40), 1, 0.000125, {
+    createPart(LONG_NAME.slice(0, 40).trim(), 1, 0.000125, {
       nominal: -999_999.123,
       note: LONG_NAME.repeat(3),
     }),

@@ -17,6 +17,14 @@
       body {
         background: light-dark(#f3f4f6, #0c0f14);
       }
+      /* A web page needs a heading for screen readers, also while the app is loading. */
+      body > header {
+        position: absolute;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
       #root {
         display: flex;
         height: 100%;
@@ -27,9 +35,28 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']:checked) {
+        background-color: #fff !important;
+      }
       /* A platform header insets its own buttons. */
       #root div:has(> div > div > h1[aria-level]) {
         padding-inline: 4px;
+
+        /* It truncates its title to make room for them, and its back button is a full target. */
+        div:has(h1) {
+          flex-shrink: 1;
+        }
+        div:has(> h1) + div,
+        div:has(+ div > h1) {
+          min-width: fit-content;
+        }
+        a {
+          min-width: 44px;
+          min-height: 44px;
+          margin: 0;
+          justify-content: center;
+        }
       }
 
       /* On a desktop, the preview is framed at phone width. */
@@ -49,6 +76,7 @@
     </style>
   </head>
   <body>
+    <header><h1>Browser preview</h1></header>
     <div id="root"></div>
   </body>
 </html>

@@ -1,0 +1,11 @@
+import { openDeviceDatabase } from '../../src/services/device';
+
+/** Runs `sql` on its own connection, which sees only committed rows. */
+export async function queryDatabase(sql: string): Promise<unknown[]> {
+  const connection = await openDeviceDatabase();
+  try {
+    return await connection.getAllAsync(sql, []);
+  } finally {
+    await connection.closeAsync();
+  }
+}
