@@ -1,0 +1,47 @@
+import { screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { FONT_FAMILIES } from '../../src/components/ui/theme';
+import { findHostElements } from '../screens/queries';
+import { PATHS } from '../screens/records';
+import { renderStack } from '../screens/render-app';
+
+/** Icons are hidden from screen readers, and have a font of their own. */
+function listTextStyles() {
+  return findHostElements(
+    ({ type, props }) => /^Text(Input)?$/.test(type) && !props['aria-hidden'],
+  ).map(({ props }) => StyleSheet.flatten(props.style));
+}
+
+it.each([...Object.values(PATHS), '/help'])(
+  'text at %s has a bundled font and no other weight, which Android would ignore',
+  async (path) => {
+    await renderStack(path, { builds: [[10.02, 9.5]] });
+
+    const styles = listTextStyles();
+
+    expect(Object.values(FONT_FAMILIES)).toEqual(
+      expect.arrayContaining(styles.map(({ fontFamily }) => fontFamily)),
+    );
+    // The navigator's theme requires a weight for its titles, and gets 'normal'.
+    expect(styles.filter(({ fontWeight = 'normal' }) => fontWeight !== 'normal')).toEqual([]);
+  },
+);
+
+it('only text of 22 points or more on the Loop screen has a capped scale', async () => {
+  await renderStack(PATHS.loop);
+
+  const cappedTexts = findHostElements(({ props }) => props.maxFontSizeMultiplier !== undefined);
+
+  const fontSizes = cappedTexts.map(({ props }) => StyleSheet.flatten(props.style).fontSize);
+  expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(22);
+});
+
+it('swipeable rows are inside a gesture root view', async () => {
+  await renderStack(PATHS.list);
+
+  const gestureRoot = screen.UNSAFE_getByType(GestureHandlerRootView);
+
+  expect(within(gestureRoot).getByRole('button', { name: /^Shaft end play/ })).toBeOnTheScreen();
+});
