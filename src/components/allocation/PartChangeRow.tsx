@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
   },
+  texts: { paddingVertical: 6 },
   rowWithTrailing: { paddingRight: SPACING.xs },
 });
 
@@ -42,7 +43,7 @@ export function PartChangeRow({
     <CardRow {...position}>
       <View style={[styles.row, Boolean(trailing) && styles.rowWithTrailing]}>
         <PartLabel direction={before.direction}>
-          <View style={layoutStyles.spreadRow}>
+          <View style={[layoutStyles.spreadRow, styles.texts]}>
             <Text weight="medium">
               {before.name}
               <Caption>{formatSensitivitySuffix(before)}</Caption>

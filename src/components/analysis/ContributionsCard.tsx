@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Caption, Heading, Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 import { createThemedStyles } from '../ui/theme-context';
@@ -24,7 +25,15 @@ const SHARE_DESCRIPTIONS: Record<Method, string> = {
 
 const useStyles = createThemedStyles((colors) => ({
   rows: { gap: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   name: { width: '42%' },
+  fullWidthName: { width: '100%' },
+  share: { flexGrow: 1, flexBasis: '50%', paddingLeft: SPACING.sm },
   bar: { height: 14, minWidth: 2, borderRadius: 4, backgroundColor: colors.accent },
   lockedBar: { backgroundColor: colors.textMuted },
   // Invisible, and as wide as the widest share at any text size, so that all bars have one scale.
@@ -33,6 +42,7 @@ const useStyles = createThemedStyles((colors) => ({
 
 export function ContributionsCard({ parts }: { parts: Part[] }): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [method, setMethod] = useState<Method>('worstCase');
   const [isExpanded, setIsExpanded] = useState(false);
   const contributions = rankContributions(parts, method);
@@ -67,25 +77,27 @@ export function ContributionsCard({ parts }: { parts: Part[] }): ReactElement {
             accessible
             role="img"
             aria-label={`${part.name}, ${formatShare(share)}${part.locked ? ', locked' : ''}`}
-            style={layoutStyles.row}
+            style={styles.row}
           >
-            <Text style={styles.name}>{part.name}</Text>
-            <View style={layoutStyles.fill}>
-              <View
-                style={[
-                  styles.bar,
-                  part.locked && styles.lockedBar,
-                  { width: toPercentage(share / largestShare) },
-                ]}
-              />
-            </View>
-            <View>
-              <Text weight="medium" style={styles.shareSpacer}>
-                {formatShare(largestShare)}
-              </Text>
-              <Text weight="medium" align="right">
-                {formatShare(share)}
-              </Text>
+            <Text style={isTextLarge ? styles.fullWidthName : styles.name}>{part.name}</Text>
+            <View style={[layoutStyles.row, styles.share]}>
+              <View style={layoutStyles.fill}>
+                <View
+                  style={[
+                    styles.bar,
+                    part.locked && styles.lockedBar,
+                    { width: toPercentage(share / largestShare) },
+                  ]}
+                />
+              </View>
+              <View>
+                <Text weight="medium" style={styles.shareSpacer}>
+                  {formatShare(largestShare)}
+                </Text>
+                <Text weight="medium" align="right">
+                  {formatShare(share)}
+                </Text>
+              </View>
             </View>
           </View>
         ))}

@@ -69,6 +69,11 @@ function SuggestionList({ stack, parts, method }: StackSummary & { method: Metho
 }
 
 function RoomToLoosen({ stack, analysis }: Omit<WaysToPassProps, 'parts'>): ReactElement {
+  const hasRoom = (method: Method): boolean => {
+    const { lowerMargin, upperMargin } = analysis.results[method];
+    return lowerMargin !== 0 && upperMargin !== 0;
+  };
+  const methodWithRoom = METHODS.find(hasRoom);
   return (
     <Card>
       <View>
@@ -85,14 +90,16 @@ function RoomToLoosen({ stack, analysis }: Omit<WaysToPassProps, 'parts'>): Reac
           </View>
         ))}
       </View>
-      <Button
-        label="Loosen in Allocation"
-        onPress={() =>
-          router.navigate(
-            getAllocationPath(stack.id, { method: 'worstCase', rule: 'proportional' }),
-          )
-        }
-      />
+      {methodWithRoom && (
+        <Button
+          label="Loosen in Allocation"
+          onPress={() =>
+            router.navigate(
+              getAllocationPath(stack.id, { method: methodWithRoom, rule: 'proportional' }),
+            )
+          }
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StackAnalysis } from '../../types/analysis';
 import type { StackSummary } from '../../types/model';
@@ -8,6 +8,7 @@ import { countDecimals, formatEntered, formatFixed } from '../../utils/format-nu
 import { formatSensitivitySuffix } from '../result/PartLabel';
 import { Card } from '../ui/Card';
 import { Caption, Heading } from '../ui/Text';
+import { LIMITED_FONT_SCALE } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { FIGURE_WIDTH_EM, SPACING, TEXT_VARIANTS } from '../ui/theme';
 import { createThemedStyles } from '../ui/theme-context';
@@ -19,25 +20,42 @@ interface WorkingCardProps extends StackSummary {
 interface TableRowProps {
   name: string;
   cells: string[];
-  columnWidths: number[];
+  columnLengths: number[];
   kind: 'header' | 'part' | 'sum';
 }
 
 const COLUMN_NAMES = ['Midpoint', 'Half', 'σ'];
-const MIN_NAME_WIDTH = 60;
+const MIN_NAME_WIDTH = 84;
 /** σ is irrational, so it gets extra digits for the sum of squares to be checked by hand. */
 const SIGMA_EXTRA_DECIMALS = 2;
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    paddingVertical: 6,
+  },
   header: { paddingTop: 0 },
   part: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   sum: { borderTopWidth: 1, borderColor: colors.textMuted },
+  cells: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    marginLeft: 'auto',
+  },
 }));
 
-function TableRow({ name, cells, columnWidths, kind }: TableRowProps): ReactElement {
+/** The figures move under the name when they do not fit beside it. */
+function TableRow({ name, cells, columnLengths, kind }: TableRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const figureWidth =
+    FIGURE_WIDTH_EM * TEXT_VARIANTS.caption.fontSize * Math.min(fontScale, LIMITED_FONT_SCALE);
   const color = kind === 'header' ? 'textMuted' : 'text';
   const weight = kind === 'sum' ? 'semibold' : 'regular';
   const cellDescriptions = cells.map((cell, index) => `${COLUMN_NAMES[index]} ${cell}`);
@@ -52,21 +70,24 @@ function TableRow({ name, cells, columnWidths, kind }: TableRowProps): ReactElem
       <Caption
         color={color}
         weight={weight}
-        style={[layoutStyles.grow, { width: MIN_NAME_WIDTH * fontScale }]}
+        style={[layoutStyles.grow, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
       >
         {name}
       </Caption>
-      {cells.map((cell, index) => (
-        <Caption
-          key={COLUMN_NAMES[index]}
-          color={color}
-          weight={weight}
-          align="right"
-          style={{ minWidth: (columnWidths[index] ?? 0) * fontScale }}
-        >
-          {cell}
-        </Caption>
-      ))}
+      <View style={styles.cells}>
+        {cells.map((cell, index) => (
+          <Caption
+            key={COLUMN_NAMES[index]}
+            color={color}
+            weight={weight}
+            align="right"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={{ minWidth: (columnLengths[index] ?? 0) * figureWidth }}
+          >
+            {cell}
+          </Caption>
+        ))}
+      </View>
     </View>
   );
 }
@@ -84,7 +105,7 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
     formatFixed(halfTolerance, halfDecimals),
     formatFixed(sigma, sigmaDecimals),
   ];
-  const rows: (Omit<TableRowProps, 'columnWidths'> & { id: string })[] = [
+  const rows: (Omit<TableRowProps, 'columnLengths'> & { id: string })[] = [
     { id: 'header', kind: 'header', name: 'Part', cells: COLUMN_NAMES },
     ...partRows.map(({ part, values }) => ({
       id: part.id,
@@ -94,11 +115,8 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
     })),
     { id: 'sum', kind: 'sum', name: 'Gap', cells: formatCells(computeWorkingRow(parts)) },
   ];
-  const columnWidths = COLUMN_NAMES.map(
-    (_, index) =>
-      Math.max(...rows.map(({ cells }) => cells[index]?.length ?? 0)) *
-      FIGURE_WIDTH_EM *
-      TEXT_VARIANTS.caption.fontSize,
+  const columnLengths = COLUMN_NAMES.map((_, index) =>
+    Math.max(...rows.map(({ cells }) => cells[index]?.length ?? 0)),
   );
   const rssProduct = `${formatEntered(stack.kFactor)} × ${formatFixed(analysis.sigma, sigmaDecimals)} = ${formatFixed(analysis.rssHalf, stack.decimals)}`;
   const hasSensitivity = parts.some((part) => part.sensitivity !== 1);
@@ -109,13 +127,12 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
         <Heading>Working</Heading>
         <Caption>{stack.unit}</Caption>
       </View>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={layoutStyles.grow}>
-        <View style={layoutStyles.grow}>
-          {rows.map(({ id, ...row }) => (
-            <TableRow key={id} columnWidths={columnWidths} {...row} />
-          ))}
-        </View>
-      </ScrollView>
+      <View>
+        {rows.map(({ id, ...row }) => (
+          <TableRow key={id} columnLengths={columnLengths} {...row} />
+        ))}
+      </View>
+
       <View style={layoutStyles.compactColumn}>
         <Caption>
           Midpoints add up to the mean gap, and half tolerances to the worst-case half.

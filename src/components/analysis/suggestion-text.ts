@@ -29,7 +29,7 @@ export function describePartChange({ kind, partChange, outcome }: Suggestion): s
 
 export function describeSuggestion(suggestion: Suggestion, current: StackSummary): string {
   const { stack, parts } = suggestion.outcome;
-  const partText = `${suggestion.partChange?.before.name} ${describePartChange(suggestion)}`;
+  const partText = `${suggestion.partChange?.before.name}: ${describePartChange(suggestion)}`;
   const formatRatio = (): string => formatShare(getOpenToleranceRatio(current.parts, parts));
   switch (suggestion.kind) {
     case 'moveNominal':

@@ -8,6 +8,7 @@ import { createGapScale } from '../../utils/chart-layout';
 import { formatFixed } from '../../utils/format-number';
 import { formatAllowedGap } from '../../utils/format-result';
 import { LimitLabels } from '../result/LimitLabels';
+import { MeanLabel } from '../result/MeanLabel';
 import { Card } from '../ui/Card';
 import { Caption, Heading, Text } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
@@ -45,6 +46,7 @@ export function BuildsSummaryCard({ stack, parts, summary }: BuildsSummaryCardPr
         </Caption>
       </View>
       <View accessible role="img" aria-label={plotDescription} style={layoutStyles.compactColumn}>
+        {measuredMean !== null && <MeanLabel position={scale.getPosition(measuredMean)} />}
         <DotPlot
           limits={stack}
           scale={scale}

@@ -35,7 +35,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surface,
     zIndex: 1,
   },
-  meanLine: { top: 0, bottom: 0, width: 1, marginLeft: -0.5, backgroundColor: colors.textMuted },
+  meanLine: { top: 3, bottom: 3, width: 1, marginLeft: -0.5, backgroundColor: colors.text },
   inside: { backgroundColor: colors.pass },
   // An outside value also differs in shape, for users who cannot tell the colours apart.
   outside: { backgroundColor: colors.fail, borderRadius: 3, transform: [{ rotate: '45deg' }] },

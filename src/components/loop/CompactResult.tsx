@@ -14,6 +14,7 @@ import { MiniSpanBar } from '../result/SpanBar';
 import { MethodBadge } from '../result/VerdictBadge';
 import { PinnedBar } from '../ui/Screen';
 import { Caption, Text } from '../ui/Text';
+import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 
@@ -44,6 +45,8 @@ const styles = StyleSheet.create({
 /** Covers the top of the part list once the result panel has scrolled away. */
 export function CompactResult({ stack, analysis }: CompactResultProps): ReactElement {
   const { decimals } = stack;
+  // Under large text, the figures would cover the steppers. The panel still has them.
+  const showsFigures = !useIsTextLarge();
   // The wider span is the first to cross a limit, so its margin is the one to show.
   const widerMethod = analysis.rssHalf > analysis.wcHalf ? 'rss' : 'worstCase';
   const widerResult = analysis.results[widerMethod];
@@ -54,7 +57,9 @@ export function CompactResult({ stack, analysis }: CompactResultProps): ReactEle
           {METHODS.map((method) => (
             <View key={method} style={styles.span}>
               <MethodBadge method={method} passes={analysis.results[method].passes} />
-              <Text weight="medium">{formatSpan(analysis.results[method], decimals)}</Text>
+              {showsFigures && (
+                <Text weight="medium">{formatSpan(analysis.results[method], decimals)}</Text>
+              )}
             </View>
           ))}
         </View>
@@ -63,7 +68,7 @@ export function CompactResult({ stack, analysis }: CompactResultProps): ReactEle
           <Caption color={widerResult.passes ? 'textMuted' : 'fail'}>
             {`${METHOD_ABBREVIATIONS[widerMethod]} ${formatMargin(widerResult, decimals).toLowerCase()}`}
           </Caption>
-          <Caption>{`Allowed ${formatAllowedGap(stack, decimals)}`}</Caption>
+          {showsFigures && <Caption>{`Allowed ${formatAllowedGap(stack, decimals)}`}</Caption>}
         </View>
       </PinnedBar>
     </View>

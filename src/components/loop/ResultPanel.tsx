@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StackAnalysis } from '../../types/analysis';
 import type { Part, Stack } from '../../types/model';
@@ -16,6 +16,7 @@ import { HeadlineValue } from '../ui/HeadlineValue';
 import { Icon } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { LIMITED_FONT_SCALE, useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 
@@ -33,6 +34,9 @@ interface GapFigureProps {
   align: 'flex-start' | 'flex-end';
 }
 
+/** On a narrower screen, two headline figures do not fit side by side. */
+const MIN_HEADLINE_SCREEN_WIDTH = 360;
+
 const styles = StyleSheet.create({
   panel: { gap: SPACING.sm },
   panelWithLink: { paddingBottom: 0 },
@@ -42,19 +46,32 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xs },
-  rate: { flexGrow: 1, flexBasis: 150 },
+  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  rate: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
+    marginRight: SPACING.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   linkArea: { marginTop: SPACING.xs },
 });
 
 function GapFigure({ label, gap, stack, align }: GapFigureProps): ReactElement {
+  const variant = useWindowDimensions().width < MIN_HEADLINE_SCREEN_WIDTH ? 'title' : 'headline';
   return (
-    <View accessible style={[layoutStyles.grow, layoutStyles.shrink, { alignItems: align }]}>
+    <View accessible style={[layoutStyles.shrink, { alignItems: align }]}>
       <Caption>{label}</Caption>
       {gap === undefined ? (
-        <HeadlineValue value={NO_VALUE} color="textMuted" />
+        <HeadlineValue variant={variant} value={NO_VALUE} color="textMuted" />
       ) : (
-        <HeadlineValue value={formatFixed(gap, stack.decimals)} suffix={stack.unit} />
+        <HeadlineValue
+          variant={variant}
+          value={formatFixed(gap, stack.decimals)}
+          suffix={stack.unit}
+        />
       )}
     </View>
   );
@@ -68,6 +85,7 @@ function explainWideRss(stack: Stack, parts: Part[]): string {
 }
 
 export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Card style={[styles.panel, analysis && styles.panelWithLink]}>
       <View style={styles.figures}>
@@ -77,7 +95,12 @@ export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelPr
           stack={stack}
           align="flex-start"
         />
-        <GapFigure label="Mean gap" gap={analysis?.meanGap} stack={stack} align="flex-end" />
+        <GapFigure
+          label="Mean gap"
+          gap={analysis?.meanGap}
+          stack={stack}
+          align={isTextLarge ? 'flex-start' : 'flex-end'}
+        />
       </View>
       <Touchable
         aria-label={describeSpans(stack, analysis)}
@@ -103,14 +126,13 @@ export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelPr
             onPress={() => router.navigate(getStackPath(stack.id, 'analysis'))}
             style={styles.link}
           >
-            <View style={[layoutStyles.fill, layoutStyles.spreadRow]}>
-              <Text color="textMuted" style={styles.rate}>
-                Predicted outside <Text weight="semibold">{formatRate(rejectPpm)}</Text>
-              </Text>
-              <Text weight="medium" color="accent">
-                Analysis
-              </Text>
+            <View style={styles.rate}>
+              <Text color="textMuted">Predicted outside</Text>
+              <Text weight="semibold">{formatRate(rejectPpm)}</Text>
             </View>
+            <Text weight="medium" color="accent" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+              Analysis
+            </Text>
             <Icon name="chevron-right" color="accent" />
           </Touchable>
         </View>

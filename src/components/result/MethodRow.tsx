@@ -19,6 +19,7 @@ interface MethodRowProps {
 const MIN_FIGURES_WIDTH = 150;
 
 const styles = StyleSheet.create({
+  value: { marginLeft: 'auto', textAlign: 'right' },
   // The same width for Pass and Fail keeps the figures still when the verdict changes.
   badge: { minWidth: 62, flexDirection: 'row', justifyContent: 'flex-end' },
 });
@@ -41,14 +42,14 @@ export function MethodRow({ stack, analysis, method }: MethodRowProps): ReactEle
       >
         <View style={layoutStyles.spreadRow}>
           <Text weight="medium">{name}</Text>
-          <Text variant="heading" color={result ? 'text' : 'textMuted'}>
+          <Text variant="heading" color={result ? 'text' : 'textMuted'} style={styles.value}>
             {result ? formatSpan(result, decimals) : NO_VALUE}
           </Text>
         </View>
         {result && (
           <View style={layoutStyles.spreadRow}>
             <Caption>{`${formatFixed(analysis.meanGap, decimals)} ± ${formatFixed(result.half, decimals)}`}</Caption>
-            <Caption color={result.passes ? 'textMuted' : 'fail'}>
+            <Caption color={result.passes ? 'textMuted' : 'fail'} style={styles.value}>
               {formatMargin(result, decimals)}
             </Caption>
           </View>

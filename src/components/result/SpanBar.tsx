@@ -16,9 +16,9 @@ import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 import { createThemedStyles } from '../ui/theme-context';
 import { AllowedBand } from './AllowedBand';
-import { AxisLabels } from './AxisLabels';
 import { Interval } from './Interval';
 import { LimitLabels } from './LimitLabels';
+import { MeanLabel } from './MeanLabel';
 
 interface SpanBarProps {
   stack: Stack;
@@ -127,10 +127,7 @@ export function SpanBar(props: SpanBarProps): ReactElement {
     <View aria-hidden style={styles.chart}>
       {meanPosition !== null && (
         <AxisRow>
-          <AxisLabels
-            labels={[{ key: 'mean', text: 'Mean', position: meanPosition }]}
-            fallbackText="Mean"
-          />
+          <MeanLabel position={meanPosition} />
         </AxisRow>
       )}
       <View style={styles.chartRow}>

@@ -23,7 +23,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
       <InputBox
         role="searchbox"
         aria-label="Search stacks and parts"
-        placeholder="Search stacks and parts"
+        placeholder="Stack or part"
         returnKeyType="search"
         autoCapitalize="none"
         value={query}

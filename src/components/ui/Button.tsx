@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  compactTarget: { paddingVertical: SPACING.xs },
   compactFace: { minHeight: 34, paddingHorizontal: 10, borderRadius: RADIUS.badge },
   plainFace: { paddingHorizontal: 0 },
 });
@@ -55,7 +56,11 @@ export function Button({
   const { foreground, background } = VARIANT_COLORS[variant];
   const iconSize = isCompact ? 16 : 20;
   return (
-    <Touchable aria-label={label} {...touchableProps} style={[styles.target, style]}>
+    <Touchable
+      aria-label={label}
+      {...touchableProps}
+      style={[styles.target, isCompact && styles.compactTarget, style]}
+    >
       <View
         style={[
           styles.face,

@@ -7,6 +7,7 @@ import { PAGE_CONTENT_STYLE } from './PageScroll';
 import { PinnedBar, Screen } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { LIMITED_FONT_SCALE } from './font-scale';
 import { layoutStyles } from './layout-styles';
 import { type FontWeight, SPACING } from './theme';
 
@@ -44,7 +45,12 @@ function HeaderButton({
   return (
     <Touchable aria-label={label} {...action} style={styles.headerButton}>
       {/* The platform header has a fixed height. */}
-      <Text variant="heading" weight={weight} color="accent" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="heading"
+        weight={weight}
+        color="accent"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

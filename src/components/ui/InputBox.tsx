@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { getLongNumberFontScale } from './Text';
 import { useFieldStyles } from './field-styles';
+import { getLongNumberFontScale } from './font-scale';
 import { useColors } from './theme-context';
 
 export interface InputBoxProps extends TextInputProps {

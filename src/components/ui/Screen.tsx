@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Toast } from './Toast';
+import { LIMITED_FONT_SCALE, MaxFontScaleContext } from './font-scale';
 import { layoutStyles } from './layout-styles';
 import { SPACING } from './theme';
 import { createThemedStyles } from './theme-context';
@@ -36,7 +37,11 @@ const ScreenBottom = memo(function ScreenBottom({
   return (
     <KeyboardStickyView enabled={followsKeyboard} offset={{ opened: bottom }}>
       <View style={[hasFooter && footerVariant === 'bar' && styles.bar, { paddingBottom: bottom }]}>
-        {hasFooter && <View style={[layoutStyles.page, styles.footer]}>{footer}</View>}
+        {hasFooter && (
+          <View style={[layoutStyles.page, styles.footer]}>
+            <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
+        )}
       </View>
       <Toast />
     </KeyboardStickyView>
@@ -59,7 +64,9 @@ export function PinnedBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.bar, styles.pinnedBar]}>
-      <View style={[layoutStyles.page, layoutStyles.compactColumn]}>{children}</View>
+      <View style={[layoutStyles.page, layoutStyles.compactColumn]}>
+        <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>
+      </View>
     </View>
   );
 }

@@ -63,7 +63,8 @@ export function SegmentedControl<Value extends string | number>({
   const { fontScale } = useWindowDimensions();
   const isBeside = labelPosition === 'beside';
   const longestLabelLength = Math.max(...segments.map((segment) => segment.label.length));
-  const flexBasis = longestLabelLength * CHARACTER_WIDTH * fontScale;
+  // With an icon, the longest label may not fit an equal share of a narrow screen.
+  const flexBasis = segments[0]?.icon ? 'auto' : longestLabelLength * CHARACTER_WIDTH * fontScale;
   return (
     <View style={isBeside ? layoutStyles.wrappingRow : layoutStyles.compactColumn}>
       {labelPosition !== 'hidden' && (

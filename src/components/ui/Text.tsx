@@ -1,6 +1,7 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
+import { getLongNumberFontScale, MaxFontScaleContext } from './font-scale';
 import {
   type ColorName,
   FONT_FAMILIES,
@@ -17,22 +18,12 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-/** Only the largest variants and long numbers are capped. Other text follows the system. */
+/** The largest variants are capped. Smaller text follows the system's text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   headline: 1.3,
   title: 1.4,
   subtitle: 1.5,
 };
-
-/** A number this long would break across lines under large text, and read as two numbers. */
-const LONG_NUMBER_PATTERN = /[\d.+−/]{8,}/;
-const LONG_NUMBER_MAX_FONT_SCALE = 1.3;
-
-/** Returns the cap on the system text size for `content`, if it holds a long number. */
-export function getLongNumberFontScale(content: ReactNode): number | undefined {
-  const hasLongNumber = typeof content === 'string' && LONG_NUMBER_PATTERN.test(content);
-  return hasLongNumber ? LONG_NUMBER_MAX_FONT_SCALE : undefined;
-}
 
 const variantStyles = StyleSheet.create(TEXT_VARIANTS);
 const styles = StyleSheet.create({
@@ -54,9 +45,12 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
+  const inheritedMaxScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={getLongNumberFontScale(textProps.children) ?? MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={
+        inheritedMaxScale ?? getLongNumberFontScale(textProps.children) ?? MAX_FONT_SCALES[variant]
+      }
       {...textProps}
       style={[
         styles.text,
