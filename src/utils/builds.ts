@@ -8,7 +8,7 @@ import { evaluateSpan } from './verdict';
 
 type Measures = BuildFields['measures'];
 
-export interface MeasuredPart {
+interface MeasuredPart {
   part: Part;
   value: number;
 }
