@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, VirtualizedList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { LIMITED_FONT_SCALE } from '../../src/components/ui/font-scale';
 import { FONT_FAMILIES } from '../../src/components/ui/theme';
 import { findHostElements } from '../screens/queries';
 import { PATHS } from '../screens/records';
@@ -29,13 +30,21 @@ it.each([...Object.values(PATHS), '/help'])(
   },
 );
 
-it('only text of 22 points or more on the Loop screen has a capped scale', async () => {
+it('only headline figures have a capped scale in the scrolling part of the Loop screen', async () => {
   await renderStack(PATHS.loop);
 
-  const cappedTexts = findHostElements(({ props }) => props.maxFontSizeMultiplier !== undefined);
+  const cappedTexts = screen
+    .UNSAFE_getByType(VirtualizedList)
+    .findAll(({ type, props }) => type === 'Text' && props.maxFontSizeMultiplier !== undefined);
 
   const fontSizes = cappedTexts.map(({ props }) => StyleSheet.flatten(props.style).fontSize);
   expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(22);
+});
+
+it('the footer, which does not scroll, has a capped text scale', async () => {
+  await renderStack(PATHS.loop);
+
+  expect(screen.getByText('Allocate')).toHaveProp('maxFontSizeMultiplier', LIMITED_FONT_SCALE);
 });
 
 it('swipeable rows are inside a gesture root view', async () => {

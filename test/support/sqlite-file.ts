@@ -5,8 +5,6 @@ import type { SqlConnection, SqlValue } from '../../src/types/repository';
 /** Runs before each statement. It can throw to fail the statement, or wait to delay it. */
 type StatementHook = (source: string) => void | Promise<void>;
 
-type SqliteFile = Awaited<ReturnType<typeof createSqliteFile>>;
-
 const READ_ONLY_STATEMENT = /^(SELECT [^;]*|PRAGMA (user_version|quick_check))$/;
 
 function selectRows(database: Database, source: string, parameters: SqlValue[]) {

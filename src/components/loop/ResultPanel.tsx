@@ -16,7 +16,7 @@ import { HeadlineValue } from '../ui/HeadlineValue';
 import { Icon } from '../ui/Icon';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LIMITED_FONT_SCALE, useIsTextLarge } from '../ui/font-scale';
+import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 
@@ -46,11 +46,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  link: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+  },
   rate: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110,
+
     marginRight: SPACING.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -126,11 +131,11 @@ export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelPr
             onPress={() => router.navigate(getStackPath(stack.id, 'analysis'))}
             style={styles.link}
           >
-            <View style={styles.rate}>
+            <View style={[styles.rate, { flexBasis: isTextLarge ? '100%' : 0 }]}>
               <Text color="textMuted">Predicted outside</Text>
               <Text weight="semibold">{formatRate(rejectPpm)}</Text>
             </View>
-            <Text weight="medium" color="accent" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+            <Text weight="medium" color="accent">
               Analysis
             </Text>
             <Icon name="chevron-right" color="accent" />

@@ -5,8 +5,7 @@ import type { UndoHistory } from '../../utils/undo-history';
 /** An entry becomes a `StackRecord` when its stack is first opened and its builds are loaded. */
 export type StackEntry = StackSummary | StackRecord;
 
-type LoadState =
-  { status: 'loading' } | { status: 'ready' } | { status: 'failed'; error: unknown };
+type LoadState = { status: 'loading' } | { status: 'ready' } | { status: 'failed'; error: unknown };
 
 export interface Toast {
   message: string;
