@@ -33,9 +33,10 @@ it.each([...Object.values(PATHS), '/help'])(
 it('only headline figures have a capped scale in the scrolling part of the Loop screen', async () => {
   await renderStack(PATHS.loop);
 
-  const cappedTexts = screen
-    .UNSAFE_getByType(VirtualizedList)
-    .findAll(({ type, props }) => type === 'Text' && props.maxFontSizeMultiplier !== undefined);
+  const partList = screen.UNSAFE_getAllByType(VirtualizedList).at(-1);
+  const cappedTexts = partList.findAll(
+    ({ type, props }) => type === 'Text' && props.maxFontSizeMultiplier !== undefined,
+  );
 
   const fontSizes = cappedTexts.map(({ props }) => StyleSheet.flatten(props.style).fontSize);
   expect(Math.min(...fontSizes)).toBeGreaterThanOrEqual(22);

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from './FieldError';
+import { getLongNumberFontScale, MaxFontScaleContext } from './font-scale';
 import { InputBox } from './InputBox';
 import { SignButton } from './SignButton';
 import { Caption, Text } from './Text';
@@ -65,14 +66,16 @@ export function FormField({
   return (
     <View style={layoutStyles.compactColumn}>
       <Caption>{label}</Caption>
-      <InputBox
-        {...inputProps}
-        aria-label={label}
-        placeholder={placeholder}
-        multiline={isMultiline}
-        leading={leading}
-        trailing={trailing}
-      />
+      <MaxFontScaleContext value={getLongNumberFontScale(inputProps.value)}>
+        <InputBox
+          {...inputProps}
+          aria-label={label}
+          placeholder={placeholder}
+          multiline={isMultiline}
+          leading={leading}
+          trailing={trailing}
+        />
+      </MaxFontScaleContext>
       <FieldError message={errorMessage} />
       {hint && !errorMessage && <Caption>{hint}</Caption>}
     </View>
