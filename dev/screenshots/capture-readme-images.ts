@@ -21,7 +21,7 @@ const GALLERY_STYLE = `
   body { display: flex; gap: 24px; width: max-content; margin: 0; }
   img { width: 390px; border: 1px solid #8888; border-radius: 24px; }`;
 
-test.use({ deviceScaleFactor: 1.5 });
+test.use({ deviceScaleFactor: 4 / 3 });
 
 /** Returns a data URL. A new context gives each state its own database. */
 async function captureState(
