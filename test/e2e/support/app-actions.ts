@@ -19,8 +19,11 @@ export async function openSample(page: Page, path: string, parameters = {}) {
 
 /** A form closes only after its write has committed. */
 export async function submitForm(page: Page, buttonName = 'Save') {
+  const formPath = new URL(page.url()).pathname;
   await getButton(page, buttonName).click();
   await expect(getButton(page, buttonName)).toBeHidden();
+  // The browser's history changes after the screen, and an earlier reload would reopen the form.
+  await expect(page).toHaveURL(({ pathname }) => pathname !== formPath);
 }
 
 export async function addPart(page: Page, { name, nominal, tolerance, takes }: PartEntry) {
