@@ -36,4 +36,9 @@ export type BlockedStatus =
 
 export type Allocation =
   | { status: 'ready'; budget: AllocationBudget; proposals: Proposal[] }
-  | { status: BlockedStatus; budget: AllocationBudget };
+  | {
+      status: BlockedStatus;
+      budget: AllocationBudget;
+      /** The part whose proposal cannot be used, if one part is the cause. */
+      blockingPartId?: string;
+    };

@@ -31,8 +31,8 @@ interface CostModel {
   getCapacity: (halfWidth: Exact) => bigint;
   /** The inverse of `getCapacity`. */
   getHalfWidth: (cost: bigint) => Exact;
-  /** Returns how many times a tolerance can grow when its cost can grow `costRatio` times. */
-  getToleranceRatio: (costRatio: bigint) => bigint;
+  /** Returns the count of steps whose cost is at most `costRatio` times that of one step. */
+  getStepCount: (costRatio: bigint) => bigint;
 }
 
 function createCostModel(stack: Stack, method: Method): CostModel {
@@ -41,7 +41,7 @@ function createCostModel(stack: Stack, method: Method): CostModel {
       getPartsCost: (parts) => sumLoop(parts).wcHalf,
       getCapacity: (halfWidth) => halfWidth,
       getHalfWidth: (cost) => cost,
-      getToleranceRatio: (costRatio) => costRatio,
+      getStepCount: (costRatio) => costRatio,
     };
   }
   return {
@@ -49,7 +49,7 @@ function createCostModel(stack: Stack, method: Method): CostModel {
     getCapacity: (halfWidth) => halfWidth * getMagnitude(halfWidth) * RSS_SQUARE_DIVISOR,
     getHalfWidth: (cost) =>
       (cost < 0n ? -1n : 1n) * computeFloorRoot(getMagnitude(cost) / RSS_SQUARE_DIVISOR),
-    getToleranceRatio: computeFloorRoot,
+    getStepCount: computeFloorRoot,
   };
 }
 
@@ -88,7 +88,11 @@ export function allocateTolerances(
     offCenterLoss: toNumber(totalBudget - limitDistance),
     remaining: toNumber(model.getHalfWidth(remainingCost)),
   };
-  const createBlockedResult = (status: BlockedStatus): Allocation => ({ status, budget });
+  const createBlockedResult = (status: BlockedStatus, blockingPartId?: string): Allocation => ({
+    status,
+    budget,
+    blockingPartId,
+  });
 
   const openParts = parts.filter((part) => !part.locked);
   if (parts.length === 0) return createBlockedResult('noParts');
@@ -113,12 +117,13 @@ export function allocateTolerances(
     const stepCost = model.getPartsCost([
       { ...part, plusTol: stepTolerance, minusTol: stepTolerance },
     ]);
-    const stepCount = model.getToleranceRatio((remainingCost * weight) / (totalWeight * stepCost));
-    if (stepCount === 0n && weight > 0n) return createBlockedResult('shareRoundsToZero');
+    const stepCount = model.getStepCount((remainingCost * weight) / (totalWeight * stepCost));
+    if (stepCount === 0n && weight > 0n) return createBlockedResult('shareRoundsToZero', part.id);
 
     const { nominal } = positionedParts[index] ?? part;
     const halfTolerance = toNumber(stepCount * displayStep);
-    if (!isWithinInputLimit(nominal, halfTolerance)) return createBlockedResult('valueTooLarge');
+    if (!isWithinInputLimit(nominal, halfTolerance))
+      return createBlockedResult('valueTooLarge', part.id);
     proposals.push({ partId: part.id, nominal, halfTolerance });
   }
   return { status: 'ready', budget, proposals };

@@ -47,6 +47,12 @@ export function divideCeiling(dividend: bigint, divisor: bigint): bigint {
   return dividend > 0n ? (dividend + divisor - 1n) / divisor : dividend / divisor;
 }
 
+/** Rounds toward positive infinity. */
+export function roundUpToDecimals(length: Exact, decimals: number): Exact {
+  const step = getDecimalStep(decimals);
+  return divideCeiling(length, step) * step;
+}
+
 /** Rounds half away from zero to the 6 decimals that a field can hold. */
 export function roundToEntered(length: Exact): Exact {
   return divideRounded(length, ENTERED_STEP) * ENTERED_STEP;

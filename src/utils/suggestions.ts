@@ -1,27 +1,15 @@
-import type { Method } from '../types/analysis';
+import type { Method, Span } from '../types/analysis';
 import type { Part, Stack, StackSummary } from '../types/model';
 import { allocateTolerances, applyProposals, moveNominal } from './allocate-tolerances';
 import { getMethodHalf } from './analyze-stack';
-import {
-  getSizeChange,
-  isValidMove,
-  listAllocationCenteringMoves,
-  listCenteringMoves,
-  type NominalMove,
-  rankMoves,
-} from './centering';
+import { listAllocationCenteringMoves, rankMoves } from './centering';
 import { rankContributions } from './contributions';
-import {
-  divideCeiling,
-  type Exact,
-  getDecimalStep,
-  getMagnitude,
-  toExact,
-  toNumber,
-} from './exact';
+import { isLowerLimitLost } from './design-checks';
+import { roundUpToDecimals, toExact, toNumber } from './exact';
 import { sumLoop } from './loop-sums';
+import { listMinimumMoves } from './minimum-moves';
 import { getHalfTolerance, isWithinInputLimit } from './part-size';
-import { getDistanceToNearerLimit, getGapCenter } from './verdict';
+import { getDistanceToNearerLimit } from './verdict';
 
 /** Least invasive first. */
 export const SUGGESTION_KINDS = [
@@ -49,39 +37,14 @@ export interface Suggestion extends Candidate {
 /** Yields the candidate changes of one kind, best first. Lazy, because most callers take one. */
 type CandidateGenerator = (stack: Stack, parts: Part[], method: Method) => Iterable<Candidate>;
 
-function roundUpToDisplay(stack: Stack, length: Exact): Exact {
-  const displayStep = getDecimalStep(stack.decimals);
-  return divideCeiling(length, displayStep) * displayStep;
-}
-
 function createPartCandidate(stack: Stack, changedParts: Part[], before: Part): Candidate {
   const after = changedParts.find((part) => part.id === before.id) ?? before;
   return { outcome: { stack, parts: changedParts }, partChange: { before, after } };
 }
 
-/** Returns the moves that take the mean at least `shortfall` away from a stack's only limit. */
-function listClearingMoves(stack: Stack, parts: Part[], shortfall: Exact): NominalMove[] {
-  return parts
-    .filter((part) => !part.locked)
-    .map((part) => {
-      const sizeChange = getSizeChange(part, stack.gapMin === null ? -shortfall : shortfall);
-      const distance = roundUpToDisplay(stack, getMagnitude(sizeChange));
-      const nominal = toExact(part.nominal) + (sizeChange < 0n ? -distance : distance);
-      return { part, nominal: toNumber(nominal) };
-    })
-    .filter(({ part, nominal }) => isValidMove(part, nominal));
-}
-
 function* generateMoves(stack: Stack, parts: Part[], method: Method): Iterable<Candidate> {
-  const sums = sumLoop(parts);
-  const half = getMethodHalf(stack, sums, method);
-  const center = getGapCenter(stack);
-  if (center !== null && half > getDistanceToNearerLimit(stack, center)) return;
-  const moves =
-    center === null
-      ? listClearingMoves(stack, parts, half - getDistanceToNearerLimit(stack, sums.meanGap))
-      : listCenteringMoves(stack, parts);
-  for (const move of rankMoves(moves)) {
+  const half = getMethodHalf(stack, sumLoop(parts), method);
+  for (const move of rankMoves(listMinimumMoves(stack, parts, half))) {
     const movedParts = parts.map((part) =>
       part === move.part ? moveNominal(part, move.nominal) : part,
     );
@@ -140,9 +103,11 @@ function* generateWidening(stack: Stack, parts: Part[], method: Method): Iterabl
   const sums = sumLoop(parts);
   const half = getMethodHalf(stack, sums, method);
   const [min, max] = [sums.meanGap - half, sums.meanGap + half];
+  const { decimals } = stack;
   let { gapMin, gapMax } = stack;
-  if (gapMin !== null && min < toExact(gapMin)) gapMin = toNumber(-roundUpToDisplay(stack, -min));
-  if (gapMax !== null && max > toExact(gapMax)) gapMax = toNumber(roundUpToDisplay(stack, max));
+  if (gapMin !== null && min < toExact(gapMin))
+    gapMin = toNumber(-roundUpToDecimals(-min, decimals));
+  if (gapMax !== null && max > toExact(gapMax)) gapMax = toNumber(roundUpToDecimals(max, decimals));
   if (isWithinInputLimit(gapMin ?? 0, gapMax ?? 0)) {
     yield { outcome: { stack: { ...stack, gapMin, gapMax }, parts } };
   }
@@ -169,7 +134,9 @@ export function* generateSuggestions(
 ): Iterable<Suggestion> {
   if (parts.length === 0 || isPassing({ stack, parts }, method)) return;
   for (const candidate of CANDIDATE_GENERATORS[kind](stack, parts, method)) {
-    if (isPassing(candidate.outcome, method)) yield { kind, method, ...candidate };
+    const { outcome, partChange } = candidate;
+    if (partChange && isLowerLimitLost(partChange.before, partChange.after)) continue;
+    if (isPassing(outcome, method)) yield { kind, method, ...candidate };
   }
 }
 
@@ -181,9 +148,13 @@ export function listSuggestions(stack: Stack, parts: Part[], method: Method): Su
   });
 }
 
-/** Returns the open parts' combined tolerance in `changedParts` as a fraction of that in `parts`. */
-export function getOpenToleranceRatio(parts: Part[], changedParts: Part[]): number {
-  const sumOpenHalves = (loop: Part[]): number =>
-    toNumber(sumLoop(loop.filter((part) => !part.locked)).wcHalf);
-  return sumOpenHalves(changedParts) / sumOpenHalves(parts);
+/** Returns the range of the open parts' tolerances in `changedParts`, as fractions of those in `parts`. */
+export function getOpenToleranceRatios(parts: Part[], changedParts: Part[]): Span {
+  const ratios = parts.flatMap((part, index) => {
+    const half = Number(getHalfTolerance(part));
+    return part.locked || half === 0
+      ? []
+      : [Number(getHalfTolerance(changedParts[index] ?? part)) / half];
+  });
+  return { min: Math.min(...ratios), max: Math.max(...ratios) };
 }

@@ -26,3 +26,12 @@ export function compareText(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+const MAX_LISTED_ITEM_COUNT = 3;
+
+/** Joins `items` with commas. A long list ends with the count of the rest. */
+export function formatList(items: string[]): string {
+  const hiddenCount = items.length - MAX_LISTED_ITEM_COUNT;
+  const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT).join(', ');
+  return hiddenCount > 0 ? `${listedItems} and ${hiddenCount} more` : listedItems;
+}

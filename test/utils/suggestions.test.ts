@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { analyzeStack, METHODS } from '../../src/utils/analyze-stack';
 import {
   generateSuggestions,
-  getOpenToleranceRatio,
+  getOpenToleranceRatios,
   listSuggestions,
   SUGGESTION_KINDS,
 } from '../../src/utils/suggestions';
@@ -94,7 +94,7 @@ describe('suggestions', () => {
   it('tighten all open parts in proportion', () => {
     const { outcome } = findSuggestion({ gapMin: 0.425, gapMax: 0.575 }, 'tightenAll');
 
-    expect(getOpenToleranceRatio(parts, outcome.parts)).toBe(0.5);
+    expect(getOpenToleranceRatios(parts, outcome.parts)).toEqual({ min: 0.5, max: 0.5 });
   });
 
   it('widen only the limit that is crossed, rounded outward', () => {

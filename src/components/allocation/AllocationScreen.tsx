@@ -71,6 +71,7 @@ export function AllocationScreen({ record, query }: AllocationScreenProps): Reac
     <Screen
       footer={
         <ApplyFooter
+          outcome={outcome}
           isApplying={isApplying}
           onApply={outcome ? () => applyOutcome(outcome, 'Apply allocation') : undefined}
         />
@@ -79,6 +80,7 @@ export function AllocationScreen({ record, query }: AllocationScreenProps): Reac
       <PageList
         data={[...parts.filter((part) => !part.locked), ...lockedParts]}
         keyExtractor={({ id }) => id}
+        initialNumToRender={6}
         renderItem={({ item: part, index }) => (
           <PartChangeRow
             before={part}
@@ -116,6 +118,7 @@ export function AllocationScreen({ record, query }: AllocationScreenProps): Reac
                 stack={stack}
                 status={allocation.status}
                 canCenter={centeringMoves.length > 0}
+                blockingPartName={parts.find(({ id }) => id === allocation.blockingPartId)?.name}
               />
             )}
             <BudgetCard

@@ -14,11 +14,12 @@ interface BlockedNoticeProps {
   stack: Stack;
   status: Exclude<BlockedStatus, 'noParts'>;
   canCenter: boolean;
+  blockingPartName: string | undefined;
 }
 
 const styles = StyleSheet.create({ action: { alignSelf: 'flex-start' } });
 
-function explainStatus({ stack, status, canCenter }: BlockedNoticeProps): {
+function explainStatus({ stack, status, canCenter, blockingPartName }: BlockedNoticeProps): {
   title: string;
   message: string;
 } {
@@ -56,13 +57,13 @@ function explainStatus({ stack, status, canCenter }: BlockedNoticeProps): {
         title: `A share rounds down to 0 at ${formatCount(stack.decimals, 'decimal')}`,
         message:
           stack.decimals < MAX_DISPLAY_DECIMALS
-            ? 'Raise the display decimals, or lock the part with the smallest tolerance.'
-            : 'The display decimals can’t go higher. Lock the part with the smallest tolerance, or widen the allowed gap.',
+            ? `Raise the display decimals, or lock ${blockingPartName}.`
+            : `The display decimals can’t go higher. Lock ${blockingPartName}, or widen the allowed gap.`,
       };
     case 'valueTooLarge':
       return {
         title: 'A proposal is larger than 1,000,000',
-        message: 'Lock the part that would get it, or narrow the allowed gap.',
+        message: `Lock ${blockingPartName}, or narrow the allowed gap.`,
       };
   }
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { AllocationBudget } from '../../types/allocation';
 import type { Method } from '../../types/analysis';
 import type { Stack } from '../../types/model';
-import { formatCount, formatNonZero } from '../../utils/format-number';
+import { countDecimals, formatCount, formatNonZero } from '../../utils/format-number';
+import { LENGTH_DECIMALS } from '../../utils/limits';
 import { Card } from '../ui/Card';
 import { Caption, Heading, Text } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
@@ -56,14 +57,24 @@ export function BudgetCard({
       color: 'warningFill',
     });
   }
-  const barLines = lines.filter(({ value }) => value > 0);
+  // For RSS, the locked use and the remainder share the usable width in proportion to their squares.
+  const usableHalf = Math.hypot(lockedUse, remaining);
+  const barLines = lines
+    .filter(({ value }) => value > 0)
+    .map((line) =>
+      method === 'rss' && remaining > 0 && line.color !== 'warningFill'
+        ? { ...line, value: line.value ** 2 / usableHalf }
+        : line,
+    );
+  // The budget follows from typed limits, and a rounded one would not match the proposals.
+  const decimals = Math.max(stack.decimals, Math.min(countDecimals(total), LENGTH_DECIMALS));
   const barTotal = barLines.reduce((sum, { value }) => sum + value, 0);
 
   return (
     <Card style={styles.card}>
       <View accessible style={layoutStyles.spreadRow}>
         <Heading>Budget</Heading>
-        <Text variant="heading">{`${total < 0 ? '' : '±'}${formatNonZero(total, stack.decimals)} ${stack.unit}`}</Text>
+        <Text variant="heading">{`${total < 0 ? '' : '±'}${formatNonZero(total, decimals)} ${stack.unit}`}</Text>
       </View>
       {barLines.length > 0 && (
         <View style={styles.bar}>
@@ -82,7 +93,7 @@ export function BudgetCard({
             <View style={[layoutStyles.fill, layoutStyles.spreadRow]}>
               <Text>{label}</Text>
               <Text weight="medium" color={value < 0 ? 'fail' : 'text'}>
-                {formatNonZero(value, stack.decimals)}
+                {formatNonZero(value, decimals)}
               </Text>
             </View>
           </View>

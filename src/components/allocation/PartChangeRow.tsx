@@ -2,7 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Part } from '../../types/model';
+import { isLowerLimitLost } from '../../utils/design-checks';
+import { formatEntered } from '../../utils/format-number';
 import { formatPartSize, formatTolerance } from '../../utils/format-result';
+import { getPartLimits } from '../../utils/part-size';
 import { formatSensitivitySuffix, PartLabel } from '../result/PartLabel';
 import { CardRow, type RowPosition } from '../ui/Card';
 import { Caption, Text } from '../ui/Text';
@@ -53,6 +56,9 @@ export function PartChangeRow({
               after={after && formatValue(after, decimals)}
             />
           </View>
+          {after && isLowerLimitLost(before, after) && (
+            <Caption color="warning">{`Its lower limit would be ${formatEntered(getPartLimits(after).min, decimals)}. Lock it to keep its size.`}</Caption>
+          )}
         </PartLabel>
         {trailing}
       </View>

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import type { StackRecord } from '../../types/model';
 import { formatAllowedGap, METHOD_INLINE_NAMES } from '../../utils/format-result';
-import { generateSuggestions, SUGGESTION_KINDS } from '../../utils/suggestions';
-import { describePartChange, SUGGESTION_TITLES } from '../analysis/suggestion-text';
+import { generateSuggestions } from '../../utils/suggestions';
+import { describePartChange, REVIEWED_KINDS, SUGGESTION_TITLES } from '../analysis/suggestion-text';
 import { MessageScreen } from '../shell/StatusScreens';
 import { Card } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { Notice } from '../ui/Notice';
 import { PageScroll } from '../ui/PageScroll';
 import { Screen } from '../ui/Screen';
 import { Caption, Heading, Text } from '../ui/Text';
@@ -30,7 +31,7 @@ export function ReviewScreen({ record, query }: ReviewScreenProps): ReactElement
   const closeScreen = useCloseScreen();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const method = query.method === 'rss' ? 'rss' : 'worstCase';
-  const kind = SUGGESTION_KINDS.find((candidate) => candidate === query.kind);
+  const kind = REVIEWED_KINDS.find((candidate) => candidate === query.kind);
   const suggestions = useMemo(
     () => (kind ? [...generateSuggestions(reviewedRecord, method, kind)] : []),
     [reviewedRecord, method, kind],
@@ -51,6 +52,7 @@ export function ReviewScreen({ record, query }: ReviewScreenProps): ReactElement
   const { stack, parts } = reviewedRecord;
   const { outcome } = suggestion;
   const title = SUGGESTION_TITLES[suggestion.kind];
+  const allowsNewInterference = (stack.gapMin ?? -1) >= 0 && (outcome.stack.gapMin ?? 0) < 0;
   const changedParts = parts.filter((part, index) => part !== outcome.parts[index]);
   return (
     <Screen
@@ -83,6 +85,9 @@ export function ReviewScreen({ record, query }: ReviewScreenProps): ReactElement
             <Caption>
               This changes the requirement, not the parts. Check that the design can take it.
             </Caption>
+            {allowsNewInterference && (
+              <Notice message="The new minimum is below 0, so it allows an interference." />
+            )}
           </Card>
         )}
         <OutcomePreview outcome={outcome} />

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { StackRecord } from '../../types/model';
 import { analyzeStack } from '../../utils/analyze-stack';
+import { UndoHeader } from '../loop/UndoButton';
 import { NoPartsScreen } from '../result/NoPartsScreen';
 import { PageList } from '../ui/PageScroll';
 import { Screen } from '../ui/Screen';
@@ -46,6 +47,7 @@ export function AnalysisScreen({
   // The sections under the fold mount after the screen has opened, one per batch.
   return (
     <Screen>
+      <UndoHeader stackId={stack.id} />
       <PageList
         data={sections}
         renderItem={({ item }) => item}

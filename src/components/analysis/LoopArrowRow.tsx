@@ -36,6 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginLeft: -0.5,
     backgroundColor: colors.border,
   },
+  originGuide: { bottom: 0 },
   labelArea: { flexDirection: 'row', paddingTop: SPACING.sm, paddingHorizontal: SPACING.sm },
   labelBeforeAnchor: { justifyContent: 'flex-end' },
   label: { backgroundColor: colors.surface },
@@ -81,10 +82,12 @@ export function LoopArrowRow({
   const tailStyle = { left: toPercentage(tail), backgroundColor: strokeColor };
   return (
     <View style={styles.row}>
-      {connector !== undefined &&
-        [origin, connector].map((position, index) => (
-          <View key={index} style={[styles.guide, { left: toPercentage(position) }]} />
-        ))}
+      {connector !== undefined && (
+        <>
+          <View style={[styles.guide, styles.originGuide, { left: toPercentage(origin) }]} />
+          <View style={[styles.guide, { left: toPercentage(connector) }]} />
+        </>
+      )}
       <View
         style={[
           styles.labelArea,

@@ -4,17 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Method, StackAnalysis } from '../../types/analysis';
 import type { StackSummary } from '../../types/model';
+import { allocateTolerances } from '../../utils/allocate-tolerances';
 import { METHODS } from '../../utils/analyze-stack';
-import { formatMargin, METHOD_INLINE_NAMES, METHOD_NAMES } from '../../utils/format-result';
+import { listReversalCandidates } from '../../utils/design-checks';
+import { METHOD_INLINE_NAMES } from '../../utils/format-result';
+import { MAX_DISPLAY_DECIMALS } from '../../utils/limits';
 import { getAllocationPath, getReviewPath } from '../../utils/routes';
 import { listSuggestions, type Suggestion } from '../../utils/suggestions';
+import { formatList } from '../../utils/text';
 import { Button } from '../ui/Button';
-import { Card, CardRow, getRowPosition } from '../ui/Card';
+import { CardRow, getRowPosition } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Caption, Heading, Text } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
-import { describeSuggestion, SUGGESTION_TITLES } from './suggestion-text';
+import { RoomToLoosen } from './RoomToLoosen';
+import { describeSuggestion, REVIEWED_KINDS, SUGGESTION_TITLES } from './suggestion-text';
 
 interface WaysToPassProps extends StackSummary {
   analysis: StackAnalysis;
@@ -26,10 +31,8 @@ const styles = StyleSheet.create({
   description: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });
 
-/** A change to every open part is an allocation, so the Allocation screen reviews it. */
 function getSuggestionPath({ kind, method, outcome, partChange }: Suggestion): string {
-  if (kind !== 'tightenAll' && kind !== 'centerAndTighten')
-    return getReviewPath(outcome.stack.id, method, kind);
+  if (REVIEWED_KINDS.includes(kind)) return getReviewPath(outcome.stack.id, method, kind);
   return getAllocationPath(outcome.stack.id, {
     method,
     rule: 'proportional',
@@ -40,6 +43,10 @@ function getSuggestionPath({ kind, method, outcome, partChange }: Suggestion): s
 function SuggestionList({ stack, parts, method }: StackSummary & { method: Method }): ReactElement {
   const suggestions = useMemo(() => listSuggestions(stack, parts, method), [stack, parts, method]);
   const methodName = METHOD_INLINE_NAMES[method];
+  const needsMoreDecimals =
+    stack.decimals < MAX_DISPLAY_DECIMALS &&
+    allocateTolerances(stack, parts, { method, rule: 'proportional' }).status ===
+      'shareRoundsToZero';
   return (
     <View style={styles.section}>
       <Heading>{`Ways to pass ${methodName}`}</Heading>
@@ -64,51 +71,30 @@ function SuggestionList({ stack, parts, method }: StackSummary & { method: Metho
           </CardRow>
         ))}
       </View>
+      {needsMoreDecimals && (
+        <Caption>Raise the display decimals to tighten every open part instead.</Caption>
+      )}
     </View>
   );
 }
 
-function RoomToLoosen({ stack, analysis }: Omit<WaysToPassProps, 'parts'>): ReactElement {
-  const hasRoom = (method: Method): boolean => {
-    const { lowerMargin, upperMargin } = analysis.results[method];
-    return lowerMargin !== 0 && upperMargin !== 0;
-  };
-  const methodWithRoom = METHODS.find(hasRoom);
-  return (
-    <Card>
-      <View>
-        <Heading>Both methods pass</Heading>
-        <Caption>Each span’s half can grow by its margin before it fails.</Caption>
-      </View>
-      <View style={layoutStyles.compactColumn}>
-        {METHODS.map((method) => (
-          <View key={method} accessible style={layoutStyles.spreadRow}>
-            <Text>{METHOD_NAMES[method]}</Text>
-            <Text weight="semibold" color="pass">
-              {formatMargin(analysis.results[method], stack.decimals)}
-            </Text>
-          </View>
-        ))}
-      </View>
-      {methodWithRoom && (
-        <Button
-          label="Loosen in Allocation"
-          onPress={() =>
-            router.navigate(
-              getAllocationPath(stack.id, { method: methodWithRoom, rule: 'proportional' }),
-            )
-          }
-        />
-      )}
-    </Card>
-  );
+function DirectionNotice({ stack, parts }: StackSummary): ReactElement | null {
+  const candidates = listReversalCandidates(stack, parts);
+  if (candidates === null) return null;
+  const advice =
+    candidates.length === 0
+      ? 'Check each part’s direction and nominal before you change the design.'
+      : `Reversing ${candidates.length > 1 ? 'one of ' : ''}${formatList(candidates.map(({ name }) => name))} would bring it inside. Check the direction before you change the design.`;
+  return <Notice title="The mean gap is outside the allowed gap" message={advice} />;
 }
 
 export function WaysToPass({ stack, parts, analysis }: WaysToPassProps): ReactElement {
   const failingMethods = METHODS.filter((method) => !analysis.results[method].passes);
-  if (failingMethods.length === 0) return <RoomToLoosen stack={stack} analysis={analysis} />;
+  if (failingMethods.length === 0)
+    return <RoomToLoosen stack={stack} parts={parts} analysis={analysis} />;
   return (
     <View style={layoutStyles.compactColumn}>
+      <DirectionNotice stack={stack} parts={parts} />
       {failingMethods.map((method) => (
         <SuggestionList key={method} stack={stack} parts={parts} method={method} />
       ))}

@@ -25,7 +25,7 @@ interface TableRowProps {
 }
 
 const COLUMN_NAMES = ['Midpoint', 'Half', 'σ'];
-const MIN_NAME_WIDTH = 84;
+const MIN_NAME_WIDTH = 64;
 /** σ is irrational, so it gets extra digits for the sum of squares to be checked by hand. */
 const SIGMA_EXTRA_DECIMALS = 2;
 
@@ -110,7 +110,7 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
     ...partRows.map(({ part, values }) => ({
       id: part.id,
       kind: 'part' as const,
-      name: `${part.name}${formatSensitivitySuffix(part)}`,
+      name: `${part.name}${formatSensitivitySuffix(part)}${part.distribution === 'uniform' ? ' (uniform)' : ''}`,
       cells: formatCells(values),
     })),
     { id: 'sum', kind: 'sum', name: 'Gap', cells: formatCells(computeWorkingRow(parts)) },
@@ -118,7 +118,7 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
   const columnLengths = COLUMN_NAMES.map((_, index) =>
     Math.max(...rows.map(({ cells }) => cells[index]?.length ?? 0)),
   );
-  const rssProduct = `${formatEntered(stack.kFactor)} × ${formatFixed(analysis.sigma, sigmaDecimals)} = ${formatFixed(analysis.rssHalf, stack.decimals)}`;
+  const rssProduct = `${formatEntered(stack.kFactor)} × ${formatFixed(analysis.sigma, sigmaDecimals)} = ${formatFixed(analysis.rssHalf, halfDecimals)}`;
   const hasSensitivity = parts.some((part) => part.sensitivity !== 1);
 
   return (

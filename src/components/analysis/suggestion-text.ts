@@ -1,8 +1,9 @@
+import type { Span } from '../../types/analysis';
 import type { StackSummary } from '../../types/model';
 import { formatEntered, formatShare } from '../../utils/format-number';
 import { formatAllowedGap, formatPartSize, formatTolerance } from '../../utils/format-result';
 import {
-  getOpenToleranceRatio,
+  getOpenToleranceRatios,
   type Suggestion,
   type SuggestionKind,
 } from '../../utils/suggestions';
@@ -14,6 +15,9 @@ export const SUGGESTION_TITLES: Record<SuggestionKind, string> = {
   centerAndTighten: 'Centre the gap, then tighten',
   widenGap: 'Accept a wider gap',
 };
+
+/** The Review screen shows these kinds. The others are allocations, and open that screen. */
+export const REVIEWED_KINDS: SuggestionKind[] = ['moveNominal', 'tightenOne', 'widenGap'];
 
 /** Describes the change to the suggestion's one part, without the part's name. */
 export function describePartChange({ kind, partChange, outcome }: Suggestion): string {
@@ -27,10 +31,16 @@ export function describePartChange({ kind, partChange, outcome }: Suggestion): s
   return `${formatValue(before, decimals)} to ${formatValue(after, decimals)}`;
 }
 
+/** Rounding down to the display decimals gives each part a slightly different ratio. */
+function formatRatioRange({ min, max }: Span): string {
+  const [minText, maxText] = [formatShare(min), formatShare(max)];
+  return minText === maxText ? minText : `${minText}–${maxText}`;
+}
+
 export function describeSuggestion(suggestion: Suggestion, current: StackSummary): string {
   const { stack, parts } = suggestion.outcome;
   const partText = `${suggestion.partChange?.before.name}: ${describePartChange(suggestion)}`;
-  const formatRatio = (): string => formatShare(getOpenToleranceRatio(current.parts, parts));
+  const formatRatio = (): string => formatRatioRange(getOpenToleranceRatios(current.parts, parts));
   switch (suggestion.kind) {
     case 'moveNominal':
     case 'tightenOne':

@@ -1,11 +1,11 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import type { Part, StackRecord } from '../../types/model';
 import { type BuildEvaluation, summarizeBuilds } from '../../utils/builds';
 import { MAX_BUILD_COUNT } from '../../utils/limits';
 import { getStackPath } from '../../utils/routes';
-import { UndoButton } from '../loop/UndoButton';
+import { UndoHeader } from '../loop/UndoButton';
 import { NoPartsScreen } from '../result/NoPartsScreen';
 import { describeLimit } from '../shell/LimitScreen';
 import { Button } from '../ui/Button';
@@ -74,7 +74,14 @@ function BuildsFooter({ record: { stack, parts, builds } }: { record: StackRecor
   return (
     <>
       {parts.length === 0 && builds.length > 0 && (
-        <Caption align="center">{NO_PARTS_MESSAGE}</Caption>
+        <>
+          <Caption align="center">{NO_PARTS_MESSAGE}</Caption>
+          <Button
+            icon="plus"
+            label="Add part"
+            onPress={() => router.navigate(getStackPath(stack.id, 'parts/new'))}
+          />
+        </>
       )}
       {isFull && (
         <Caption align="center">
@@ -119,7 +126,7 @@ function BuildsContent({ record }: { record: StackRecord }): ReactElement {
 export function BuildsScreen({ record }: { record: StackRecord }): ReactElement {
   return (
     <>
-      <Stack.Screen options={{ headerRight: () => <UndoButton stackId={record.stack.id} /> }} />
+      <UndoHeader stackId={record.stack.id} />
       <BuildsContent record={record} />
     </>
   );

@@ -41,7 +41,7 @@ export function BuildsSummaryCard({ stack, parts, summary }: BuildsSummaryCardPr
         </Heading>
         <Caption>
           {measuredMean === null || predictedMean === undefined
-            ? 'No build is complete. Open one to finish it.'
+            ? `No build is complete. ${parts.length === 0 ? 'Add a part, then open' : 'Open'} one to finish it.`
             : `Measured mean ${formatLength(measuredMean)} · predicted ${formatLength(predictedMean)}`}
         </Caption>
       </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Build, Part } from '../../types/model';
 import { computePartStatistics, getLimitExcess } from '../../utils/builds';
 import { createGapScale } from '../../utils/chart-layout';
-import { formatFixed } from '../../utils/format-number';
+import { countDecimals, formatFixed } from '../../utils/format-number';
 import { formatEnteredSpan } from '../../utils/format-result';
 import { getPartLimits } from '../../utils/part-size';
 import { PartLabel } from '../result/PartLabel';
@@ -43,7 +43,12 @@ export function PartStatisticsRow({
             {statistics && (
               <Caption>
                 {'Mean '}
-                <Text weight="semibold">{formatFixed(statistics.mean, decimals)}</Text>
+                <Text weight="semibold">
+                  {formatFixed(
+                    statistics.mean,
+                    Math.max(decimals, ...statistics.values.map(countDecimals)),
+                  )}
+                </Text>
               </Caption>
             )}
           </View>

@@ -2,18 +2,10 @@ import type { Part } from '../../types/model';
 import { type BuildEvaluation, getLimitExcess } from '../../utils/builds';
 import { formatCount, formatEntered, formatNonZero } from '../../utils/format-number';
 import { getPartLimits } from '../../utils/part-size';
+import { formatList } from '../../utils/text';
 
 export const BUILD_DELETION_WARNING = 'Its measured sizes will be deleted too.';
 export const NO_PARTS_MESSAGE = 'A build needs a size for each part. Add the parts first.';
-
-/** A longer list of names ends with a count. The form and the by-part view show every part. */
-const MAX_NAMED_PART_COUNT = 3;
-
-function abbreviateList(items: string[]): string {
-  const hiddenCount = items.length - MAX_NAMED_PART_COUNT;
-  const namedItems = items.slice(0, MAX_NAMED_PART_COUNT).join(', ');
-  return hiddenCount > 0 ? `${namedItems} and ${hiddenCount} more` : namedItems;
-}
 
 function formatExcess(excess: number, decimals: number): string {
   return `${formatNonZero(Math.abs(excess), decimals)} ${excess > 0 ? 'over' : 'under'}`;
@@ -31,11 +23,11 @@ export function describeOutOfLimitParts(
   { outOfLimitParts }: BuildEvaluation,
   decimals: number,
 ): string {
-  return outOfLimitParts
-    .map(
+  return formatList(
+    outOfLimitParts.map(
       ({ part, value }) => `${part.name} is ${formatExcess(getLimitExcess(part, value), decimals)}`,
-    )
-    .join(', ');
+    ),
+  );
 }
 
 /** Returns the reasons why the build is incomplete, and how many of its sizes are at nominal. */
@@ -46,7 +38,7 @@ export function listBuildRemarks({
 }: BuildEvaluation): string[] {
   const remarks: string[] = [];
   if (unmeasuredParts.length > 0)
-    remarks.push(`${abbreviateList(unmeasuredParts.map(({ name }) => name))} not measured`);
+    remarks.push(`${formatList(unmeasuredParts.map(({ name }) => name))} not measured`);
   if (build.hasDeletedPart) remarks.push('A measured part was deleted');
   if (atNominalCount > 0) remarks.push(`${formatCount(atNominalCount, 'part')} at nominal`);
   return remarks;

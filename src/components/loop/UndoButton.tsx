@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { Stack } from 'expo-router';
+import { memo, type ReactElement } from 'react';
 
 import { useStackActions, useStackState } from '../../services/services-context';
 import { getNextEntry } from '../../utils/undo-history';
@@ -17,3 +18,8 @@ export function UndoButton({ stackId }: { stackId: string }): ReactElement {
     />
   );
 }
+
+/** Puts Undo in the header of the screen that renders it. */
+export const UndoHeader = memo(function UndoHeader({ stackId }: { stackId: string }): ReactElement {
+  return <Stack.Screen options={{ headerRight: () => <UndoButton stackId={stackId} /> }} />;
+});

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from './FieldError';
-import { getLongNumberFontScale, MaxFontScaleContext } from './font-scale';
 import { InputBox } from './InputBox';
 import { SignButton } from './SignButton';
 import { Caption, Text } from './Text';
 import { useFieldStyles } from './field-styles';
+import { getLongNumberFontScale, MaxFontScaleContext } from './font-scale';
 import { layoutStyles } from './layout-styles';
 import { SPACING } from './theme';
 import { type TextFieldOptions, useTextField } from './use-text-field';
