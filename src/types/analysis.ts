@@ -29,6 +29,8 @@ export interface StackAnalysis {
   rssMin: number;
   rssMax: number;
   rssPass: boolean;
+  /** 'worstCase' if the spans are equal. The wider span is the first to cross a limit. */
+  widerMethod: Method;
   /** The standard deviation of the gap. */
   sigma: number;
   /** Null if `sigma` is 0. */

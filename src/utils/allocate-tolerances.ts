@@ -108,14 +108,14 @@ export function allocateTolerances(
   const isProportional = rule === 'proportional' && openCost > 0n;
   const totalWeight = isProportional ? openCost : BigInt(openParts.length);
   const displayStep = getDecimalStep(stack.decimals);
-  const stepTolerance = toNumber(displayStep);
+  const displayStepLength = toNumber(displayStep);
 
   const proposals: Proposal[] = [];
   for (const [index, part] of parts.entries()) {
     if (part.locked) continue;
     const weight = isProportional ? model.getPartsCost([part]) : 1n;
     const stepCost = model.getPartsCost([
-      { ...part, plusTol: stepTolerance, minusTol: stepTolerance },
+      { ...part, plusTol: displayStepLength, minusTol: displayStepLength },
     ]);
     const stepCount = model.getStepCount((remainingCost * weight) / (totalWeight * stepCost));
     if (stepCount === 0n && weight > 0n) return createBlockedResult('shareRoundsToZero', part.id);

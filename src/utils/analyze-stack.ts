@@ -41,6 +41,7 @@ export function analyzeStack(stack: Stack, parts: Part[]): StackAnalysis | null 
     rssMin: rss.min,
     rssMax: rss.max,
     rssPass: rss.passes,
+    widerMethod: rss.half > worstCase.half ? 'rss' : 'worstCase',
     sigma,
     cpk: sigma === 0 ? null : limitDistance / (3 * sigma),
     results: { worstCase, rss },

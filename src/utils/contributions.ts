@@ -9,7 +9,7 @@ export interface Contribution {
   share: number;
 }
 
-export interface WorkingRow {
+export interface CalculationRow {
   /** Signed by direction. */
   midpoint: number;
   halfTolerance: number;
@@ -37,7 +37,7 @@ export function rankContributions(parts: Part[], method: Method): Contribution[]
 }
 
 /** Returns the combined effect of `parts` on the gap: one table row, or the row of sums. */
-export function computeWorkingRow(parts: Part[]): WorkingRow {
+export function computeCalculationRow(parts: Part[]): CalculationRow {
   const sums = sumLoop(parts);
   return {
     midpoint: toNumber(sums.meanGap),

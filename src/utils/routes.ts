@@ -31,3 +31,8 @@ export function getAllocationPath(stackId: string, options: AllocationOptions): 
 export function getReviewPath(stackId: string, method: Method, kind: SuggestionKind): string {
   return `${getStackPath(stackId)}/review?method=${method}&kind=${kind}`;
 }
+
+/** Reads the `method` query parameter. Any other value gives worst case. */
+export function parseMethodParameter(parameter: string | undefined): Method {
+  return parameter === 'rss' ? 'rss' : 'worstCase';
+}

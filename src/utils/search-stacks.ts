@@ -26,10 +26,13 @@ export function searchStacks(summaries: StackSummary[], query: string): StackMat
     const remainingWords = words.filter((word) => !stackName.includes(word));
     if (remainingWords.length === 0) return [{ summary }];
 
-    const matchingPart = summary.parts.find((part) => {
-      const partName = normalizeForSearch(part.name);
-      return remainingWords.every((word) => partName.includes(word));
-    });
-    return matchingPart ? [{ summary, matchingPart }] : [];
+    const partNames = summary.parts.map(({ name }) => normalizeForSearch(name));
+    const findPartIndex = (terms: string[]): number =>
+      partNames.findIndex((name) => terms.every((term) => name.includes(term)));
+    if (remainingWords.some((word) => findPartIndex([word]) === -1)) return [];
+    const matchingPart =
+      summary.parts[findPartIndex(remainingWords)] ??
+      summary.parts[findPartIndex(remainingWords.slice(0, 1))];
+    return [{ summary, matchingPart }];
   });
 }

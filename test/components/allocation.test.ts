@@ -170,3 +170,21 @@ describe('centring', () => {
     expect(screen.queryByRole('button', { name: /^Centre the gap/ })).toBeNull();
   });
 });
+
+it('keeps both verdicts of the proposal beside Apply', async () => {
+  await renderStack(PATHS.allocation);
+
+  await selectOption('RSS');
+
+  expect(getImage('After applying: Worst case fails, RSS passes')).toBeOnTheScreen();
+});
+
+it('warns when a proposal takes a thin part below 0', async () => {
+  await renderStack(PATHS.allocation, {
+    gapMin: 0.05,
+    gapMax: null,
+    parts: [createAdding(1, 0, LOCKED), createTaking(0.2, 0.01)],
+  });
+
+  expectTexts(/^Its lower limit would be −0.550/);
+});

@@ -137,3 +137,9 @@ describe('analysis', () => {
     expect(screen.queryByText(/NaN|Infinity/)).toBeNull();
   });
 });
+
+it('names the part whose direction looks wrong', async () => {
+  await renderStack(PATHS.analysis, { shaft: { direction: 'add' } });
+
+  expectTexts(/^Reversing Shaft would bring it inside/);
+});

@@ -210,3 +210,16 @@ describe('undo', () => {
     expect(getButton('Undo')).toBeDisabled();
   });
 });
+
+it('adds the line about a wide RSS span only after a burst of taps has ended', async () => {
+  await renderLoop({
+    housing: { distribution: 'uniform' },
+    shaft: { plusTol: 0.1, minusTol: 0.1 },
+  });
+
+  await pressControl('Tighten Shaft plus tolerance');
+  expect(screen.queryByText(/^RSS is wider/)).toBeNull();
+  await advanceTime(1000);
+
+  expectTexts(/^RSS is wider/);
+});

@@ -149,7 +149,7 @@ describe('part editor', () => {
     expectTexts('−4.500', /^Adds × 0\.5/, 'DRW-104');
   });
 
-  it('saves the edits and inserts a duplicate after the part', async () => {
+  it('inserts a duplicate after the part, and applies unsaved edits to the copy only', async () => {
     const app = await renderStack(PATHS.editPart);
     await fillFields({ Nominal: '12' });
     await pressControl('More');
@@ -157,7 +157,7 @@ describe('part editor', () => {
     await pressControl('Duplicate part');
 
     expect((await app.readRecord()).parts).toMatchObject([
-      { name: 'Housing', nominal: 12 },
+      { name: 'Housing', nominal: 10 },
       { name: 'Housing copy', nominal: 12 },
       { name: 'Shaft' },
     ]);
@@ -183,4 +183,31 @@ describe('part editor', () => {
     expect(message).toMatch(/2 builds will become incomplete/);
     expect(await app.readRecord()).toEqual(app.record);
   });
+});
+
+it('warns that taking a negative size widens the gap', async () => {
+  await renderStack(PATHS.newPart);
+
+  await selectOption('Takes from gap');
+  await fillFields({ Nominal: '-15' });
+
+  expectTexts('Taking a negative size widens the gap. If this part narrows it, enter 15.');
+});
+
+it('closes with Done when nothing is entered after Save and add another', async () => {
+  const app = await renderStack(PATHS.newPart);
+  await fillFields(WASHER);
+  await pressControl('Save and add another');
+
+  await pressControl('Done');
+
+  expect(app.getPathname()).not.toBe(PATHS.newPart);
+});
+
+it('says how many builds a new part makes incomplete', async () => {
+  await renderStack(PATHS.newPart, { builds: [[10.02, 9.5]] });
+
+  await submitForm(WASHER);
+
+  expectTexts('Added Washer. 1 build became incomplete.');
 });

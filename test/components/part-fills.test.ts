@@ -150,3 +150,48 @@ it.each([
 
   expect(getField('Name')).toHaveDisplayValue('Casing');
 });
+
+describe('reopening a fill', () => {
+  async function fillShaftFit() {
+    await openFill('ISO 286 fit');
+    await selectShaftClass('g6');
+    await pressControl('Use');
+  }
+
+  it('keeps the basic size when the nominal is retyped with the same value', async () => {
+    await fillShaftFit();
+    await fillFields({ Nominal: '24.9930' });
+
+    await pressControl('Fill from ISO 286 fit');
+
+    expect(getField('Basic size')).toHaveDisplayValue('25');
+  });
+
+  it('keeps the chosen class', async () => {
+    await fillShaftFit();
+
+    await pressControl('Fill from ISO 286 fit');
+
+    expect(screen.getByRole('radio', { name: 'g6' })).toBeChecked();
+  });
+});
+
+it('asks before a second tap on Back discards the part', async () => {
+  const app = await renderStack(PATHS.newPart);
+  await fillFields({ Name: 'Washer' });
+  await pressControl('Fill from Limits');
+  await pressControl('Back');
+
+  await pressControl('Cancel');
+
+  expect(app.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
+it('warns about deviations that look like microns', async () => {
+  await openFill('Limits');
+  await selectOption('Deviations');
+
+  await fillFields({ 'Upper deviation': '-20', 'Lower deviation': '-41' });
+
+  expectTexts(/Check that the deviations are in mm/);
+});

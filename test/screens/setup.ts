@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -16,6 +16,9 @@ NativeModules.RNCDatePicker = { open: jest.fn() };
 NativeModules.RNCTimePicker = {};
 NativeModules.RNCMaterialDatePicker = {};
 NativeModules.RNCMaterialTimePicker = {};
+
+// React Native's mock reports a text size of 200%.
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 const consoleMessages: unknown[][] = [];
 

@@ -1,6 +1,6 @@
 import {
   computeContributions,
-  computeWorkingRow,
+  computeCalculationRow,
   rankContributions,
 } from '../../src/utils/contributions';
 import {
@@ -35,6 +35,10 @@ describe('contributions', () => {
   it('applies direction and sensitivity in a working row', () => {
     const parts = createParts([createTaking(15, 0.12, { plusTol: 0, sensitivity: 0.5 })]);
 
-    expect(computeWorkingRow(parts)).toEqual({ midpoint: -7.47, halfTolerance: 0.03, sigma: 0.01 });
+    expect(computeCalculationRow(parts)).toEqual({
+      midpoint: -7.47,
+      halfTolerance: 0.03,
+      sigma: 0.01,
+    });
   });
 });

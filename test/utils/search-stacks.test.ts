@@ -37,3 +37,14 @@ describe('searchStacks', () => {
     expect(matches.map(({ matchingPart }) => matchingPart?.name)).toEqual([undefined, 'Bearing B']);
   });
 });
+
+it('matches words that are in different parts of one stack', () => {
+  const summary = {
+    stack: createStack(),
+    parts: createParts([{ name: 'Bearing' }, { name: 'Gasket' }]),
+  };
+
+  expect(searchStacks([summary], 'gasket bearing')).toEqual([
+    { summary, matchingPart: summary.parts[1] },
+  ]);
+});

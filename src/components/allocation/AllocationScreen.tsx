@@ -5,6 +5,7 @@ import type { AllocationOptions, AllocationRule } from '../../types/allocation';
 import type { Part, StackRecord } from '../../types/model';
 import { allocateTolerances, applyProposals } from '../../utils/allocate-tolerances';
 import { listAllocationCenteringMoves } from '../../utils/centering';
+import { parseMethodParameter } from '../../utils/routes';
 import { LockButton } from '../result/LockButton';
 import { NoPartsScreen } from '../result/NoPartsScreen';
 import { METHOD_SEGMENTS } from '../result/method-segments';
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({ options: { paddingVertical: SPACING.md, gap: 
 export function AllocationScreen({ record, query }: AllocationScreenProps): ReactElement {
   const { reviewedRecord, isApplying, applyOutcome } = useOutcomeApply(record);
   const [options, setOptions] = useState<AllocationOptions>({
-    method: query.method === 'rss' ? 'rss' : 'worstCase',
+    method: parseMethodParameter(query.method),
     rule: query.rule === 'proportional' ? 'proportional' : 'equal',
     centeringPartId: query.centeringPartId,
   });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { StackRecord } from '../../types/model';
 import { formatAllowedGap, METHOD_INLINE_NAMES } from '../../utils/format-result';
+import { parseMethodParameter } from '../../utils/routes';
 import { generateSuggestions } from '../../utils/suggestions';
 import { describePartChange, REVIEWED_KINDS, SUGGESTION_TITLES } from '../analysis/suggestion-text';
 import { MessageScreen } from '../shell/StatusScreens';
@@ -30,7 +31,7 @@ export function ReviewScreen({ record, query }: ReviewScreenProps): ReactElement
   const { reviewedRecord, isApplying, applyOutcome } = useOutcomeApply(record);
   const closeScreen = useCloseScreen();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const method = query.method === 'rss' ? 'rss' : 'worstCase';
+  const method = parseMethodParameter(query.method);
   const kind = REVIEWED_KINDS.find((candidate) => candidate === query.kind);
   const suggestions = useMemo(
     () => (kind ? [...generateSuggestions(reviewedRecord, method, kind)] : []),

@@ -7,11 +7,11 @@ import { NoPartsScreen } from '../result/NoPartsScreen';
 import { PageList } from '../ui/PageScroll';
 import { Screen } from '../ui/Screen';
 import { layoutStyles } from '../ui/layout-styles';
+import { CalculationTableCard } from './CalculationTableCard';
 import { ContributionsCard } from './ContributionsCard';
 import { DistributionCard } from './DistributionCard';
 import { LoopDiagramCard } from './LoopDiagramCard';
-import { WaysToPass } from './WaysToPass';
-import { WorkingCard } from './WorkingCard';
+import { SuggestionsSection } from './SuggestionsSection';
 
 export function AnalysisScreen({
   record: { stack, parts },
@@ -24,7 +24,7 @@ export function AnalysisScreen({
     const props = { stack, parts, analysis };
     return [
       <DistributionCard key="distribution" {...props} />,
-      <WaysToPass key="waysToPass" {...props} />,
+      <SuggestionsSection key="suggestions" {...props} />,
       <ContributionsCard key="contributions" parts={parts} />,
       <LoopDiagramCard
         key="diagram"
@@ -32,7 +32,7 @@ export function AnalysisScreen({
         parts={parts}
         nominalGap={analysis.nominalGap}
       />,
-      <WorkingCard key="working" {...props} />,
+      <CalculationTableCard key="calculationTable" {...props} />,
     ];
   }, [stack, parts]);
 

@@ -23,7 +23,7 @@ interface LoopArrowRowProps {
 const TRACK_HEIGHT = 12;
 const MARKER_SIZE = 8;
 /** A fraction of the diagram's width. */
-const MIN_LABEL_ROOM = 0.45;
+const MIN_LABEL_WIDTH_FRACTION = 0.45;
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexGrow: 1, justifyContent: 'flex-end' },
@@ -63,7 +63,9 @@ const useStyles = createThemedStyles((colors) => ({
 
 /** Returns the side of the anchor for the label: toward `target`, unless that side is narrow. */
 function isLabelAfterAnchor(anchor: number, target: number): boolean {
-  return target >= anchor ? anchor <= 1 - MIN_LABEL_ROOM : anchor < MIN_LABEL_ROOM;
+  return target >= anchor
+    ? anchor <= 1 - MIN_LABEL_WIDTH_FRACTION
+    : anchor < MIN_LABEL_WIDTH_FRACTION;
 }
 
 /** One arrow with its label above it. Each label has its own row, so labels cannot collide. */

@@ -68,13 +68,14 @@ export function BuildForm({ record, build }: BuildFormProps): ReactElement {
   );
   const resolver = useMemo(() => zodResolver(createBuildSchema(parts, build)), [parts, build]);
   const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
-  const { isDirty } = form.formState;
+  const { isDirty, submitCount } = form.formState;
   const exitForm = useFormExit(isDirty);
   const { isRunning, runTask } = useExclusiveTask();
   const [firstPart] = parts;
 
   async function saveAfterChecks(fields: BuildFields): Promise<void> {
-    if (build && !isDirty && !build.hasDeletedPart) return exitForm();
+    // An earlier attempt may have been saved after its timeout, so only a first one can be skipped.
+    if (build && !isDirty && submitCount === 0 && !build.hasDeletedPart) return exitForm();
     const isAllNominal =
       evaluateMeasures(stack, parts, fields.measures).atNominalCount === parts.length;
     if (isAllNominal && !(await requestConfirmation(ALL_NOMINAL_CONFIRMATION))) return;

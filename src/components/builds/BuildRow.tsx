@@ -25,7 +25,7 @@ interface BuildRowProps extends RowPosition {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg, gap: SPACING.xs },
   figures: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-  badge: { minWidth: 58, flexDirection: 'row', justifyContent: 'flex-end' },
+  badge: { flexShrink: 1, minWidth: 58, flexDirection: 'row', justifyContent: 'flex-end' },
 });
 
 export function BuildRow({ evaluation, decimals, ...position }: BuildRowProps): ReactElement {

@@ -32,7 +32,7 @@ const MIN_LABEL_WIDTH = 130;
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg, gap: SPACING.xs },
-  field: { maxWidth: '100%', marginLeft: 'auto' },
+  field: { flexShrink: 1, maxWidth: '100%', marginLeft: 'auto' },
   input: { textAlign: 'right' },
 });
 

@@ -47,8 +47,7 @@ export function CompactResult({ stack, analysis }: CompactResultProps): ReactEle
   const { decimals } = stack;
   // Under large text, the figures would cover the steppers. The panel still has them.
   const showsFigures = !useIsTextLarge();
-  // The wider span is the first to cross a limit, so its margin is the one to show.
-  const widerMethod = analysis.rssHalf > analysis.wcHalf ? 'rss' : 'worstCase';
+  const { widerMethod } = analysis;
   const widerResult = analysis.results[widerMethod];
   return (
     <View role="summary" aria-label="Pinned result" style={styles.overlay}>

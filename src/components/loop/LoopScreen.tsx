@@ -68,6 +68,7 @@ export function LoopScreen({ record }: { record: StackRecord }): ReactElement {
             decimals={stack.decimals}
             stepSize={stepSize}
             header={listHeader}
+            isHeaderScrolledAway={isResultPinned}
             onScroll={({ nativeEvent }) =>
               setIsResultPinned(
                 nativeEvent.contentOffset.y > panelHeight.current * PIN_SCROLL_FRACTION,

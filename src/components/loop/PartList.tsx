@@ -14,10 +14,11 @@ interface PartListProps extends Pick<PageListProps<Part>, 'onScroll'> {
   decimals: number;
   stepSize: number;
   header: ReactElement;
+  isHeaderScrolledAway: boolean;
 }
 
-/** Keeps a stepper under the finger when its edit changes the header's height. */
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
+/** Keeps a stepper under the finger when its edit changes the hidden header's height. */
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 /** Every edit changes every share. Passing them outside `data` leaves the list's cells alone. */
 const SharesContext = createContext<number[]>([]);
@@ -34,6 +35,7 @@ export function PartList({
   decimals,
   stepSize,
   header,
+  isHeaderScrolledAway,
   onScroll,
 }: PartListProps): ReactElement {
   const partCount = parts.length;
@@ -59,7 +61,7 @@ export function PartList({
         keyExtractor={({ id }) => id}
         renderItem={renderPart}
         initialNumToRender={4}
-        maintainVisibleContentPosition={partCount > 0 ? SCROLL_ANCHOR : undefined}
+        maintainVisibleContentPosition={isHeaderScrolledAway ? SCROLL_ANCHOR : undefined}
         scrollEventThrottle={16}
         onScroll={onScroll}
         ListHeaderComponent={header}

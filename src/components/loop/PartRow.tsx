@@ -36,10 +36,9 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   name: { flexGrow: 1, flexBasis: 96 },
-  steppers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.sm,
+  // Yoga breaks lines by percentages of the row's parent, so the row itself has no padding.
+  steppers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  stepperArea: {
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
@@ -82,19 +81,21 @@ export const PartRow = memo(function PartRow({
         </Touchable>
         <LockButton part={part} onPress={() => toggleLock(part.stackId, part.id)} />
       </View>
-      <View style={styles.steppers}>
-        {TOLERANCE_SIDES.map((side) => (
-          <ToleranceStepper
-            key={side}
-            stackId={part.stackId}
-            partId={part.id}
-            partName={part.name}
-            side={side}
-            tolerance={part[side]}
-            decimals={decimals}
-            stepSize={stepSize}
-          />
-        ))}
+      <View style={styles.stepperArea}>
+        <View style={styles.steppers}>
+          {TOLERANCE_SIDES.map((side) => (
+            <ToleranceStepper
+              key={side}
+              stackId={part.stackId}
+              partId={part.id}
+              partName={part.name}
+              side={side}
+              tolerance={part[side]}
+              decimals={decimals}
+              stepSize={stepSize}
+            />
+          ))}
+        </View>
       </View>
     </CardRow>
   );

@@ -19,6 +19,7 @@ import { Touchable } from '../ui/Touchable';
 import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
+import { useValueAfterBurst } from './use-value-after-burst';
 
 interface ResultPanelProps {
   stack: Stack;
@@ -91,6 +92,7 @@ function explainWideRss(stack: Stack, parts: Part[]): string {
 
 export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelProps): ReactElement {
   const isTextLarge = useIsTextLarge();
+  const isRssWider = useValueAfterBurst(analysis?.widerMethod === 'rss');
   return (
     <Card style={[styles.panel, analysis && styles.panelWithLink]}>
       <View style={styles.figures}>
@@ -120,9 +122,7 @@ export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelPr
       {stack.kFactor < DEFAULT_K_FACTOR && (
         <Caption color="warning">{`${formatCoverage(stack.kFactor)}.`}</Caption>
       )}
-      {analysis && analysis.rssHalf > analysis.wcHalf && (
-        <Caption>{explainWideRss(stack, parts)}</Caption>
-      )}
+      {isRssWider && <Caption>{explainWideRss(stack, parts)}</Caption>}
       {analysis && (
         <View style={styles.linkArea}>
           <Divider />

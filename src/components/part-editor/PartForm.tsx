@@ -4,20 +4,18 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { useServices, useStackActions } from '../../services/services-context';
 import type { Part, PartFields, StackRecord } from '../../types/model';
-import { isBuildComplete } from '../../utils/builds';
-import { formatCount, formatEntered } from '../../utils/format-number';
 import { MAX_PART_COUNT } from '../../utils/limits';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/FormScreen';
-import { useFormExit, useSheetOpened } from '../ui/navigation-hooks';
+import { useCloseScreen, useFormExit, useSheetOpened } from '../ui/navigation-hooks';
 import { useDeletionPrompt } from '../ui/use-deletion-prompt';
 import { useExclusiveTask } from '../ui/use-exclusive-task';
 import { IdentityFields, ProcessFields } from './BasicFields';
 import { MoreFields } from './MoreFields';
 import { SizeFields } from './SizeFields';
-import { FillStep } from './fill/FillStep';
-import type { Conversion, FillSource } from './fill/fill-types';
-import { getPartFormValues, getSizeFormValues, NEW_PART_VALUES, partSchema } from './part-schema';
+import { getPartFormValues, NEW_PART_VALUES, partSchema } from './part-schema';
+import { describeAffectedBuilds, describeDeletion } from './part-text';
+import { useFillStep } from './use-fill-step';
 
 interface PartFormProps {
   record: StackRecord;
@@ -28,12 +26,6 @@ interface PartFormProps {
   /** True if the sheet was already open, so that the name can take focus at once. */
   isFollowUp: boolean;
   onAddAnother: () => void;
-}
-
-function describeDeletion({ parts, builds }: StackRecord): string {
-  if (builds.length === 0) return 'It will be removed from the loop.';
-  const completeCount = builds.filter((build) => isBuildComplete(build, parts)).length;
-  return `Its measured sizes will be deleted too. ${formatCount(completeCount, 'build')} will become incomplete.`;
 }
 
 export function PartForm({
@@ -48,92 +40,86 @@ export function PartForm({
   const { deletePart, duplicatePart, savePart, showToast } = useStackActions();
   const confirmDeletion = useDeletionPrompt();
   const [minusFollowsPlus, setMinusFollowsPlus] = useState(!part);
-  const [fillSource, setFillSource] = useState<FillSource | null>(null);
   const form = useForm({
     resolver: zodResolver(partSchema),
     defaultValues: part ? getPartFormValues(part, stack.decimals) : NEW_PART_VALUES,
     mode: 'onTouched',
   });
   const { setFocus, formState } = form;
-  const { isDirty } = formState;
-  const closeFillStep = (): void => setFillSource(null);
-  const exitForm = useFormExit(isDirty, fillSource ? closeFillStep : undefined);
+  const { isDirty, submitCount } = formState;
+  const detachMinus = (): void => setMinusFollowsPlus(false);
+  const { fillStep, openFillStep, closeFillStep, hasJustClosed } = useFillStep(
+    stack,
+    form,
+    detachMinus,
+  );
+  const exitForm = useFormExit(isDirty, fillStep ? closeFillStep : undefined);
+  const closeAfterAsking = useCloseScreen();
   const { isRunning, runTask } = useExclusiveTask();
-  const hasRoomForAnother =
-    record.parts.filter(({ id }) => id !== partId).length + 1 < MAX_PART_COUNT;
+  const canAddPart = record.parts.filter(({ id }) => id !== partId).length + 1 < MAX_PART_COUNT;
+  const isBlankFollowUp = isFollowUp && !isDirty;
+  const affectedBuildsText = describeAffectedBuilds(record, 'became');
 
   useSheetOpened(() => !part && setFocus('name'));
   useEffect(() => {
     if (isFollowUp) setFocus('name');
   }, [isFollowUp, setFocus]);
 
-  /** Validates and saves the form, and then runs `onSaved`. */
-  function submitForm(onSaved: (fields: PartFields) => unknown): Promise<void> {
-    return runTask(
-      form.handleSubmit(async (fields) => {
-        const isUnchanged = part !== undefined && !isDirty;
-        if (isUnchanged || (await savePart(stack.id, partId, fields))) await onSaved(fields);
-      }),
-    );
+  function submitForm(onValid: (fields: PartFields) => Promise<void>): Promise<void> {
+    return runTask(form.handleSubmit(onValid));
   }
 
-  function startNextPart({ name }: PartFields): void {
-    showToast(`Added ${name}`);
+  function showAddedToast(name: string): void {
+    showToast(`Added ${name}. ${affectedBuildsText}`.trim());
+  }
+
+  async function saveAndClose(fields: PartFields): Promise<void> {
+    // An earlier attempt may have been saved after its timeout, so only a first one can be skipped.
+    const isUnchanged = part !== undefined && !isDirty && submitCount === 0;
+    if (!isUnchanged && !(await savePart(stack.id, partId, fields))) return;
+    if (!part && affectedBuildsText !== '') showAddedToast(fields.name);
+    exitForm();
+  }
+
+  async function saveAndContinue(fields: PartFields): Promise<void> {
+    if (!(await savePart(stack.id, partId, fields))) return;
+    showAddedToast(fields.name);
     onAddAnother();
   }
 
-  async function duplicateSavedPart({ name }: PartFields): Promise<void> {
-    if (!(await duplicatePart(stack.id, partId, createId()))) return;
-    showToast(`Added a copy of ${name}`);
+  async function saveAsCopy(fields: PartFields): Promise<void> {
+    if (!(await duplicatePart(stack.id, partId, createId(), fields))) return;
+    showAddedToast(`a copy of ${part?.name}${isDirty ? ', with your changes' : ''}`);
     exitForm();
   }
 
   async function deleteAfterConfirmation({ name }: Part): Promise<void> {
-    if (!(await confirmDeletion(name, describeDeletion(record)))) return;
+    if (!(await confirmDeletion(name, describeDeletion(record, partId)))) return;
     if (await deletePart(stack.id, partId)) exitForm();
   }
 
-  function applyConversion({ size, basicSize }: Conversion): void {
-    const texts = getSizeFormValues(size, stack.decimals);
-    for (const name of ['nominal', 'plusTol', 'minusTol'] as const) {
-      form.setValue(name, texts[name], { shouldDirty: true, shouldValidate: true });
-    }
-    form.setValue('basicSize', basicSize, { shouldDirty: true });
-    setMinusFollowsPlus(false);
-    closeFillStep();
-  }
-
-  if (fillSource) {
-    const { basicSize, nominal } = form.getValues();
-    return (
-      <FillStep
-        source={fillSource}
-        stack={stack}
-        basicSizeText={basicSize === null ? nominal : formatEntered(basicSize)}
-        onSourceChange={setFillSource}
-        onUse={applyConversion}
-        onBack={closeFillStep}
-      />
-    );
-  }
-
+  if (fillStep) return fillStep;
   return (
     <FormScreen
       title={part ? 'Edit part' : 'New part'}
-      cancelAction={{ label: 'Cancel', disabled: isRunning, onPress: () => exitForm() }}
-      submitAction={{
-        label: 'Save',
+      cancelAction={{
+        label: 'Cancel',
         disabled: isRunning,
-        onPress: () => submitForm(() => exitForm()),
+        onPress: () => (hasJustClosed() ? closeAfterAsking() : exitForm()),
       }}
+      submitAction={
+        isBlankFollowUp
+          ? { label: 'Done', onPress: () => exitForm() }
+          : { label: 'Save', disabled: isRunning, onPress: () => submitForm(saveAndClose) }
+      }
       footer={
         !part &&
-        hasRoomForAnother && (
+        canAddPart && (
           <Button
             icon="plus"
             label="Save and add another"
-            disabled={isRunning}
-            onPress={() => submitForm(startNextPart)}
+            disabled={isRunning || isBlankFollowUp}
+            onPress={() => submitForm(saveAndContinue)}
           />
         )
       }
@@ -143,13 +129,11 @@ export function PartForm({
         <SizeFields
           stack={stack}
           minusFollowsPlus={minusFollowsPlus}
-          onMinusEdited={() => setMinusFollowsPlus(false)}
-          onFill={setFillSource}
+          onMinusEdited={detachMinus}
+          onFill={openFillStep}
         />
         <ProcessFields />
-        <MoreFields
-          onDuplicate={part && hasRoomForAnother ? () => submitForm(duplicateSavedPart) : undefined}
-        />
+        <MoreFields onDuplicate={part && canAddPart ? () => submitForm(saveAsCopy) : undefined} />
       </FormProvider>
       {part && (
         <Button

@@ -5,16 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import type { Stack } from '../../types/model';
 import { formatEntered, NO_VALUE } from '../../utils/format-number';
 import { formatEnteredSpan } from '../../utils/format-result';
+import { parseDecimal } from '../../utils/parse-decimal';
 import { getPartLimits } from '../../utils/part-size';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldPair, FormField } from '../ui/FormField';
+import { Notice } from '../ui/Notice';
 import { Caption } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 import { useErrorRefresh } from '../ui/use-error-refresh';
 import { FILL_SOURCES, type FillSource } from './fill/fill-types';
-import { type PartFormValues, sizeSchema } from './part-schema';
+import { getBasicSize, type PartFormValues, sizeSchema } from './part-schema';
 
 interface SizeFieldsProps {
   stack: Stack;
@@ -32,11 +34,12 @@ const styles = StyleSheet.create({
 
 function ResultingLimits({ stack: { decimals, unit } }: { stack: Stack }): ReactElement {
   const { control } = useFormContext<PartFormValues>();
-  const [nominal, plusTol, minusTol, basicSize] = useWatch({
+  const [nominal, plusTol, minusTol, lastFill] = useWatch({
     control,
-    name: ['nominal', 'plusTol', 'minusTol', 'basicSize'],
+    name: ['nominal', 'plusTol', 'minusTol', 'lastFill'],
   });
   const size = sizeSchema.safeParse({ nominal, plusTol, minusTol }).data;
+  const basicSize = getBasicSize(lastFill, size?.nominal);
   const isOffBasicSize = basicSize !== null && basicSize !== size?.nominal;
   return (
     <Caption>
@@ -46,6 +49,19 @@ function ResultingLimits({ stack: { decimals, unit } }: { stack: Stack }): React
       </Caption>
       {isOffBasicSize && ` · basic size ${formatEntered(basicSize)}`}
     </Caption>
+  );
+}
+
+/** Spreadsheets often mark a part that takes with a minus sign, which here reverses it again. */
+function NegativeNominalWarning(): ReactElement | null {
+  const { control } = useFormContext<PartFormValues>();
+  const [nominalText, direction] = useWatch({ control, name: ['nominal', 'direction'] });
+  const nominal = parseDecimal(nominalText);
+  if (!nominal.ok || nominal.value >= 0 || direction === 'add') return null;
+  return (
+    <Notice
+      message={`Taking a negative size widens the gap. If this part narrows it, enter ${formatEntered(-nominal.value)}.`}
+    />
   );
 }
 
@@ -73,8 +89,8 @@ export function SizeFields({
         suffix={stack.unit}
         isDecimal
         isSigned
-        onChangeText={() => setValue('basicSize', null)}
       />
+      <NegativeNominalWarning />
       <FieldPair>
         <FormField
           name="plusTol"

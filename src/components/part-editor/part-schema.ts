@@ -32,15 +32,29 @@ export const sizeSchema = z.object({
   minusTol: toleranceSchema,
 });
 
-export const partSchema = sizeSchema.extend({
-  name: createTextSchema(MAX_PART_NAME_LENGTH, 'Enter a name.'),
-  direction: z.enum(['add', 'take']),
-  distribution: z.enum(['normal', 'uniform']),
-  locked: z.boolean(),
-  sensitivity: sensitivitySchema,
-  note: createTextSchema(MAX_NOTE_LENGTH),
-  basicSize: z.number().nullable(),
-});
+/** The basic size applies for as long as the nominal is the one that it gave. */
+export function getBasicSize(
+  lastFill: Pick<Part, 'basicSize' | 'nominal'> | null,
+  nominal: number | undefined,
+): number | null {
+  return lastFill && lastFill.nominal === nominal ? lastFill.basicSize : null;
+}
+
+export const partSchema = sizeSchema
+  .extend({
+    name: createTextSchema(MAX_PART_NAME_LENGTH, 'Enter a name.'),
+    direction: z.enum(['add', 'take']),
+    distribution: z.enum(['normal', 'uniform']),
+    locked: z.boolean(),
+    sensitivity: sensitivitySchema,
+    note: createTextSchema(MAX_NOTE_LENGTH),
+    /** The basic size that the last fill started from, and the nominal that it gave. */
+    lastFill: z.object({ basicSize: z.number().nullable(), nominal: z.number() }).nullable(),
+  })
+  .transform(({ lastFill, ...fields }) => ({
+    ...fields,
+    basicSize: getBasicSize(lastFill, fields.nominal),
+  }));
 
 export type PartFormValues = z.input<typeof partSchema>;
 
@@ -54,7 +68,7 @@ export const NEW_PART_VALUES: PartFormValues = {
   locked: false,
   sensitivity: '1',
   note: '',
-  basicSize: null,
+  lastFill: null,
 };
 
 export function getSizeFormValues(size: PartSize, decimals: number): z.input<typeof sizeSchema> {
@@ -66,7 +80,7 @@ export function getSizeFormValues(size: PartSize, decimals: number): z.input<typ
 }
 
 export function getPartFormValues(part: Part, decimals: number): PartFormValues {
-  const { name, direction, distribution, locked, note, basicSize } = part;
+  const { name, direction, distribution, locked, note, basicSize, nominal } = part;
   return {
     name,
     direction,
@@ -75,6 +89,6 @@ export function getPartFormValues(part: Part, decimals: number): PartFormValues 
     locked,
     sensitivity: formatEntered(part.sensitivity),
     note,
-    basicSize,
+    lastFill: { basicSize, nominal },
   };
 }

@@ -21,7 +21,7 @@ const MIN_FIGURES_WIDTH = 150;
 const styles = StyleSheet.create({
   value: { marginLeft: 'auto', textAlign: 'right' },
   // The same width for Pass and Fail keeps the figures still when the verdict changes.
-  badge: { minWidth: 62, flexDirection: 'row', justifyContent: 'flex-end' },
+  badge: { flexShrink: 1, minWidth: 62, flexDirection: 'row', justifyContent: 'flex-end' },
 });
 
 /** One method's span, margin and verdict. */

@@ -1,12 +1,19 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../ui/theme';
 import { useColors } from '../ui/theme-context';
 
 function createSheetOptions(title: string): NativeStackNavigationOptions {
-  // 'formSheet' has no header on Android.
-  return { title, presentation: 'modal', headerTitleAlign: 'center' };
+  // 'formSheet' has no header on Android. An iPad 'modal' ends above the window's bottom edge, so a
+  // footer that follows the keyboard would rise too far.
+  const isTablet = Platform.OS === 'ios' && Platform.isPad;
+  return {
+    title,
+    presentation: isTablet ? 'fullScreenModal' : 'modal',
+    headerTitleAlign: 'center',
+  };
 }
 
 const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
@@ -29,6 +36,7 @@ const ROUTE_OPTIONS: Record<string, NativeStackNavigationOptions> = {
 
 export function AppNavigator(): ReactElement {
   const colors = useColors();
+
   return (
     <Stack
       screenOptions={{

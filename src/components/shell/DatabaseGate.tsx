@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { CorruptDatabaseError, NewerDatabaseError } from '../../services/database/database-errors';
 import { useStackActions, useStackState } from '../../services/services-context';
+import { useToastLifetime } from '../ui/Toast';
 import { FailureScreen, LoadingScreen } from './StatusScreens';
 
 interface DatabaseFailureProps {
@@ -33,6 +34,7 @@ export function DatabaseFailureScreen({ error, onRetry }: DatabaseFailureProps):
 export function DatabaseGate({ children }: { children: ReactNode }): ReactNode {
   const loadState = useStackState((state) => state.loadState);
   const { loadStacks } = useStackActions();
+  useToastLifetime();
   const isLoaded = loadState.status === 'ready';
 
   // A remount after a render error must not reload while writes may be queued.

@@ -54,7 +54,7 @@ export function StackEditor({ record }: { record?: StackRecord }): ReactElement 
     defaultValues: initialRecord ? getStackFormValues(initialRecord.stack) : NEW_STACK_VALUES,
     mode: 'onTouched',
   });
-  const { isDirty } = form.formState;
+  const { isDirty, submitCount } = form.formState;
   const [unit, absentLimit, kFactorText] = useWatch({
     control: form.control,
     name: ['unit', 'gap.absentLimit', 'kFactor'],
@@ -65,8 +65,10 @@ export function StackEditor({ record }: { record?: StackRecord }): ReactElement 
   useSheetOpened(() => !record && form.setFocus('name'));
 
   async function saveStack(fields: StackFields): Promise<void> {
+    // An earlier attempt may have been saved after its timeout, so only a first one can be skipped.
+    const isUnchanged = !isDirty && submitCount === 0;
     if (record) {
-      if (!isDirty || (await updateStack(stackId, fields))) exitForm();
+      if (isUnchanged || (await updateStack(stackId, fields))) exitForm();
     } else if (await createStack(stackId, fields)) {
       exitForm(() => router.replace(getStackPath(stackId)));
     }

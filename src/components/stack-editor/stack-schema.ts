@@ -14,6 +14,7 @@ import {
   createTextSchema,
   parseNestedField,
   rejectField,
+  REVERSED_LIMITS_MESSAGE,
 } from '../ui/field-schemas';
 
 export const DEFAULT_DECIMALS: Record<Unit, number> = { mm: 3, in: 4 };
@@ -40,7 +41,7 @@ const gapSchema = z
     const gapMax =
       absentLimit === 'max' ? null : parseNestedField(maximumSchema, max, 'max', context);
     if (gapMin !== null && gapMax !== null && gapMin > gapMax) {
-      return rejectField(context, 'max', 'The maximum can’t be below the minimum.');
+      return rejectField(context, 'max', REVERSED_LIMITS_MESSAGE);
     }
     return { gapMin, gapMax };
   });

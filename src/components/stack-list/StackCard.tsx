@@ -39,8 +39,8 @@ export const StackCard = memo(function StackCard({
   const { deleteStack } = useStackActions();
   const confirmDeletion = useDeletionPrompt();
   const analysis = analyzeStack(stack, parts);
-  const partCount = formatCount(parts.length, 'part');
-  const detail = matchingPartName ? `${partCount} · ${matchingPartName}` : partCount;
+  const partCountText = formatCount(parts.length, 'part');
+  const detail = matchingPartName ? `${partCountText} · ${matchingPartName}` : partCountText;
   const nominalGap = analysis ? formatFixed(analysis.nominalGap, stack.decimals) : NO_VALUE;
   const resultDescriptions = analysis
     ? [`nominal gap ${nominalGap} ${stack.unit}`, describeVerdicts(analysis)]

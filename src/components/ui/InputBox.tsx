@@ -18,6 +18,7 @@ export function InputBox({
   leading,
   trailing,
   style,
+  onFocus,
   onBlur,
   ...inputProps
 }: InputBoxProps): ReactElement {
@@ -35,7 +36,10 @@ export function InputBox({
         placeholderTextColor={colors.textMuted}
         maxFontSizeMultiplier={getLongNumberFontScale(inputProps.value)}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

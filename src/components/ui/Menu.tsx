@@ -37,6 +37,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 8px 32px rgba(0, 0, 0, 0.24)',
   },
+  // A ScrollView grows by default, which would stretch the menu to the screen's height.
+  scrollArea: { flexGrow: 0 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,7 +71,7 @@ export function Menu({ label, items, onClose }: MenuProps): ReactElement {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.menu}>
-        <ScrollView role="menu" bounces={false}>
+        <ScrollView role="menu" bounces={false} style={styles.scrollArea}>
           {items.map((item) => (
             <Touchable
               key={item.label}

@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, VirtualizedList, type VirtualizedListProps } from 'react-native';
 
 import { layoutStyles } from './layout-styles';
 import { SPACING } from './theme';
 
-export type PageListProps<Item> = VirtualizedListProps<Item> & { data: Item[] };
+export type PageListProps<Item> = VirtualizedListProps<Item> & {
+  data: Item[];
+  ref?: Ref<VirtualizedList<Item>>;
+};
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },

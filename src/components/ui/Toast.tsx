@@ -25,20 +25,23 @@ const useStyles = createThemedStyles((colors) => ({
   error: { backgroundColor: colors.fail },
 }));
 
-/** Floats above its parent. Each screen has one, because a root toast sits behind an iOS sheet. */
-export function Toast(): ReactElement | null {
-  const styles = useStyles();
-  const isFocused = useIsFocused();
-  const toast = useStackState((state) => (isFocused ? state.toast : null));
+/** Announces and expires each toast. The root calls it, so a change of screen repeats neither. */
+export function useToastLifetime(): void {
+  const toast = useStackState((state) => state.toast);
   const { dismissToast } = useStackActions();
-
   useEffect(() => {
     if (!toast) return;
     announceMessage(toast.message);
     const timer = setTimeout(dismissToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);
+}
 
+/** Floats above its parent. Each screen has one, because a root toast sits behind an iOS sheet. */
+export function Toast(): ReactElement | null {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const toast = useStackState((state) => (isFocused ? state.toast : null));
   if (!toast) return null;
   return (
     <View style={styles.anchor}>

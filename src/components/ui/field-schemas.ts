@@ -8,10 +8,12 @@ const DECIMAL_MESSAGES: Record<Exclude<DecimalError, 'empty'>, string> = {
   'too long': 'That is too long to be a number.',
   'no digits': 'Add a digit, as in 0.5.',
   'more than one separator': 'Use one decimal separator, as in 0.12 or 0,12.',
-  'not a number': 'Use digits only, with no unit, fraction or space.',
+  'not a number': 'Use digits only, with no ±, unit, fraction or space.',
   'more than 6 decimals': 'Use at most 6 decimals.',
   'larger than 1,000,000': 'Use a value within ±1,000,000.',
 };
+
+export const REVERSED_LIMITS_MESSAGE = 'The maximum can’t be below the minimum.';
 
 type DecimalMessages = Partial<Record<DecimalError, string>> & { empty: string };
 

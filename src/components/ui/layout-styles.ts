@@ -7,7 +7,10 @@ export const layoutStyles = StyleSheet.create({
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  /** Items keep their natural width, and move to the next line under large text. */
+  /**
+   * Items keep their natural width, and move to the next line under large text. Yoga ignores the
+   * basis of a row's only flexible item, so give its sibling `flexShrink` too.
+   */
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   /** A label at the start and its value at the end, which moves below it if both do not fit. */
   spreadRow: {

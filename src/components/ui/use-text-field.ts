@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { type FieldValues, useController, useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 
 import type { InputBoxProps } from './InputBox';
 
@@ -35,16 +35,25 @@ export function useTextField({
   const { field, fieldState } = useController<FieldValues>({ name });
   const [isEditing, setIsEditing] = useState(false);
   const text: string = field.value;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(field.ref, () => inputRef.current, []);
+  // An edit in progress, such as a sign set before the first digit, must not be typed over.
+  const selectsText = selectsOnFocus && !isEditing;
   return {
     errorMessage: fieldState.error?.message,
     inputProps: {
-      ref: field.ref,
+      ref: inputRef,
       value: text,
       isInvalid: fieldState.invalid,
       accessibilityHint: fieldState.error?.message,
       inputMode: isDecimal ? 'decimal' : 'text',
-      // An edit in progress, such as a sign set before the first digit, must not be typed over.
-      selectTextOnFocus: selectsOnFocus && !isEditing,
+      selectTextOnFocus: selectsText,
+      onFocus: () => {
+        // iOS applies selectTextOnFocus to a focus() call, but not to a tap.
+        if (selectsText && Platform.OS === 'ios') {
+          requestAnimationFrame(() => inputRef.current?.setSelection(0, text.length));
+        }
+      },
       // On iOS this also adds a toolbar with that key to the decimal pad, which has no return key.
       returnKeyType: nextName ? 'next' : 'done',
       submitBehavior: 'submit',

@@ -43,7 +43,13 @@ export interface EditActions {
   /** Writes the reviewed result of an allocation or a suggestion. */
   applyOutcome: (outcome: StackSummary, label: string) => Promise<boolean>;
   savePart: (stackId: string, partId: string, fields: PartFields) => Promise<boolean>;
-  duplicatePart: (stackId: string, partId: string, copyPartId: string) => Promise<boolean>;
+  /** Inserts the copy after the part. `edits` apply to the copy only. */
+  duplicatePart: (
+    stackId: string,
+    partId: string,
+    copyPartId: string,
+    edits?: PartFields,
+  ) => Promise<boolean>;
   deletePart: (stackId: string, partId: string) => Promise<boolean>;
   /** `offset` is −1 to move the part up, and 1 to move it down. */
   movePart: (stackId: string, partId: string, offset: number) => Promise<boolean>;
@@ -94,12 +100,15 @@ export function createEditActions(commitChange: CommitChange): EditActions {
         label: `${getSaveVerb(record.parts, partId)} ${fields.name}`,
       })),
 
-    duplicatePart: (stackId, partId, copyPartId) =>
+    duplicatePart: (stackId, partId, copyPartId, edits) =>
       commitPartChange(stackId, partId, (record, part) => {
         const existingNames = record.parts.map(({ name }) => name);
-        const name = getCopyName(part.name, existingNames, MAX_PART_NAME_LENGTH);
+        const fields = edits ?? part;
+        const name = existingNames.includes(fields.name)
+          ? getCopyName(fields.name, existingNames, MAX_PART_NAME_LENGTH)
+          : fields.name;
         return {
-          record: upsertPart(record, copyPartId, { ...part, name }, part.position + 1),
+          record: upsertPart(record, copyPartId, { ...fields, name }, part.position + 1),
           label: `Duplicate ${part.name}`,
         };
       }),

@@ -9,7 +9,7 @@ import { findEntry, type StackState } from './stack-state';
 
 /** Actions that add or remove whole stacks. They have no undo, and resolve to false on failure. */
 export interface ListActions {
-  /** The caller supplies `stackId`, so a retry after a timeout cannot create a second stack. */
+  /** The caller supplies `stackId`, so a form's retry cannot create a second stack. */
   createStack: (stackId: string, fields: StackFields, parts?: PartFields[]) => Promise<boolean>;
   /** Copies the stack and its parts, without its builds. */
   duplicateStack: (sourceStackId: string, copyStackId: string) => Promise<boolean>;

@@ -26,8 +26,9 @@ export interface StackPersistence {
 /** The first load also checks and migrates the whole database, so it gets longer than a write. */
 const LOAD_TIMEOUT_MS = 30_000;
 
-const FAILURE_MESSAGE = 'Couldn’t save. The last saved values are back.';
-const TIMEOUT_MESSAGE = 'Couldn’t save: storage is not responding. The last saved values are back.';
+const FAILURE_MESSAGE = 'Couldn’t save. The stack is as it was last saved. Try again.';
+const TIMEOUT_MESSAGE =
+  'Couldn’t save: storage is not responding. The stack is as it was last saved. Try again.';
 const LATE_SUCCESS_MESSAGE = 'Storage caught up, and the delayed change was saved.';
 
 /** Keeps `state.stacks` and the repository equal. */
@@ -74,8 +75,6 @@ export function createStackPersistence(
       if (record === null) await repository.deleteStack(stackId);
       else await repository.saveChanges(diffRecords(findRecord(savedStacks, stackId), record));
       savedStacks = replaceEntry(savedStacks, stackId, record);
-      // A failure's toast would be untrue once a retry has succeeded.
-      if (state.getState().toast?.tone === 'error') state.setState({ toast: null });
     });
   }
 

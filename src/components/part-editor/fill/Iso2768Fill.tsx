@@ -31,13 +31,13 @@ function GeneralToleranceFields(): ReactElement {
   );
 }
 
-export function Iso2768Fill({ basicSizeText, ...props }: FillProps): ReactElement {
+export function Iso2768Fill(props: FillProps): ReactElement {
   return (
     <FillForm
       {...props}
       title="ISO 2768"
       schema={iso2768FillSchema}
-      defaultValues={{ basicSize: basicSizeText, toleranceClass: 'm' }}
+      defaultValues={{ toleranceClass: 'm' }}
     >
       <GeneralToleranceFields />
     </FillForm>

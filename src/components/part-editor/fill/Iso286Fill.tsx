@@ -85,13 +85,13 @@ function FitFields(): ReactElement {
   );
 }
 
-export function Iso286Fill({ basicSizeText, ...props }: FillProps): ReactElement {
+export function Iso286Fill(props: FillProps): ReactElement {
   return (
     <FillForm
       {...props}
       title="ISO 286 fit"
       schema={iso286FillSchema}
-      defaultValues={{ basicSize: basicSizeText, feature: 'hole', toleranceClass: '' }}
+      defaultValues={{ feature: 'hole', toleranceClass: '' }}
     >
       <FitFields />
     </FillForm>

@@ -45,8 +45,14 @@ function DeviationFields({ unit }: { unit: Unit }): ReactElement {
         {...fieldProps}
       />
       <FieldPair>
-        <FormField name="upper" nextName="lower" label="Upper deviation" {...fieldProps} />
-        <FormField name="lower" label="Lower deviation" {...fieldProps} />
+        <FormField
+          name="upper"
+          nextName="lower"
+          label="Upper deviation"
+          suffix={unit}
+          {...fieldProps}
+        />
+        <FormField name="lower" label="Lower deviation" suffix={unit} {...fieldProps} />
       </FieldPair>
       <Caption>{`Enter each deviation in ${unit}, with its sign. If both have the same sign, the nominal becomes the limit nearer the basic size.`}</Caption>
     </>
@@ -63,7 +69,7 @@ function LimitsFields({ unit }: { unit: Unit }): ReactElement {
   );
 }
 
-export function LimitsFill({ basicSizeText, ...props }: FillProps): ReactElement {
+export function LimitsFill(props: FillProps): ReactElement {
   return (
     <FillForm
       {...props}
@@ -73,7 +79,6 @@ export function LimitsFill({ basicSizeText, ...props }: FillProps): ReactElement
         notation: 'limits',
         min: '',
         max: '',
-        basicSize: basicSizeText,
         upper: '',
         lower: '',
       }}

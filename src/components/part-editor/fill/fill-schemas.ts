@@ -10,7 +10,12 @@ import {
 } from '../../../utils/iso2768';
 import { getIso286Deviations, ISO_286_MAX_SIZE_MM } from '../../../utils/iso286';
 import { isWithinInputLimit } from '../../../utils/part-size';
-import { createDecimalSchema, parseNestedField, rejectField } from '../../ui/field-schemas';
+import {
+  createDecimalSchema,
+  parseNestedField,
+  rejectField,
+  REVERSED_LIMITS_MESSAGE,
+} from '../../ui/field-schemas';
 import type { Conversion } from './fill-types';
 
 const LIMIT_FIELD_SCHEMAS = {
@@ -37,7 +42,7 @@ export const limitsFillSchema = z
     if (texts.notation === 'limits') {
       const [min, max] = [parseField('min'), parseField('max')];
       if (min === null || max === null) return z.NEVER;
-      if (min > max) return rejectField(context, 'max', 'The maximum can’t be below the minimum.');
+      if (min > max) return rejectField(context, 'max', REVERSED_LIMITS_MESSAGE);
       return { size: convertLimits(min, max), basicSize: null };
     }
 

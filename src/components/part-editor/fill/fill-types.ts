@@ -10,10 +10,15 @@ export interface Conversion {
   basicSize: number | null;
 }
 
+export type FillValues = Record<string, string>;
+
 export interface FillProps {
   stack: Stack;
   /** The part's basic size if it has one, or else its nominal as typed. */
   basicSizeText: string;
+  /** What was entered when this step was last open. */
+  draft: FillValues | undefined;
+  onDraftChange: (draft: FillValues) => void;
   onUse: (conversion: Conversion) => void;
   onBack: () => void;
 }

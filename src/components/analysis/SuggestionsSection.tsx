@@ -18,10 +18,10 @@ import { Notice } from '../ui/Notice';
 import { Caption, Heading, Text } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
-import { RoomToLoosen } from './RoomToLoosen';
+import { MarginCard } from './MarginCard';
 import { describeSuggestion, REVIEWED_KINDS, SUGGESTION_TITLES } from './suggestion-text';
 
-interface WaysToPassProps extends StackSummary {
+interface SuggestionsSectionProps extends StackSummary {
   analysis: StackAnalysis;
 }
 
@@ -64,6 +64,7 @@ function SuggestionList({ stack, parts, method }: StackSummary & { method: Metho
               <Button
                 isCompact
                 label="Review"
+                style={layoutStyles.shrink}
                 aria-label={`Review: ${SUGGESTION_TITLES[suggestion.kind]}, for ${methodName}`}
                 onPress={() => router.navigate(getSuggestionPath(suggestion))}
               />
@@ -88,10 +89,14 @@ function DirectionNotice({ stack, parts }: StackSummary): ReactElement | null {
   return <Notice title="The mean gap is outside the allowed gap" message={advice} />;
 }
 
-export function WaysToPass({ stack, parts, analysis }: WaysToPassProps): ReactElement {
+export function SuggestionsSection({
+  stack,
+  parts,
+  analysis,
+}: SuggestionsSectionProps): ReactElement {
   const failingMethods = METHODS.filter((method) => !analysis.results[method].passes);
   if (failingMethods.length === 0)
-    return <RoomToLoosen stack={stack} parts={parts} analysis={analysis} />;
+    return <MarginCard stack={stack} parts={parts} analysis={analysis} />;
   return (
     <View style={layoutStyles.compactColumn}>
       <DirectionNotice stack={stack} parts={parts} />

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { StackAnalysis } from '../../types/analysis';
 import type { StackSummary } from '../../types/model';
-import { computeWorkingRow, type WorkingRow } from '../../utils/contributions';
+import { computeCalculationRow, type CalculationRow } from '../../utils/contributions';
 import { countDecimals, formatEntered, formatFixed } from '../../utils/format-number';
 import { formatSensitivitySuffix } from '../result/PartLabel';
 import { Card } from '../ui/Card';
@@ -13,7 +13,7 @@ import { layoutStyles } from '../ui/layout-styles';
 import { FIGURE_WIDTH_EM, SPACING, TEXT_VARIANTS } from '../ui/theme';
 import { createThemedStyles } from '../ui/theme-context';
 
-interface WorkingCardProps extends StackSummary {
+interface CalculationTableCardProps extends StackSummary {
   analysis: StackAnalysis;
 }
 
@@ -93,14 +93,18 @@ function TableRow({ name, cells, columnLengths, kind }: TableRowProps): ReactEle
 }
 
 /** Each part's effect on the gap and the sums, with enough digits to check them by hand. */
-export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): ReactElement {
-  const partRows = parts.map((part) => ({ part, values: computeWorkingRow([part]) }));
-  const getColumnDecimals = (column: keyof WorkingRow): number =>
+export function CalculationTableCard({
+  stack,
+  parts,
+  analysis,
+}: CalculationTableCardProps): ReactElement {
+  const partRows = parts.map((part) => ({ part, values: computeCalculationRow([part]) }));
+  const getColumnDecimals = (column: keyof CalculationRow): number =>
     Math.max(stack.decimals, ...partRows.map(({ values }) => countDecimals(values[column])));
   const midpointDecimals = getColumnDecimals('midpoint');
   const halfDecimals = getColumnDecimals('halfTolerance');
   const sigmaDecimals = halfDecimals + SIGMA_EXTRA_DECIMALS;
-  const formatCells = ({ midpoint, halfTolerance, sigma }: WorkingRow): string[] => [
+  const formatCells = ({ midpoint, halfTolerance, sigma }: CalculationRow): string[] => [
     `${midpoint > 0 ? '+' : ''}${formatFixed(midpoint, midpointDecimals)}`,
     formatFixed(halfTolerance, halfDecimals),
     formatFixed(sigma, sigmaDecimals),
@@ -113,7 +117,7 @@ export function WorkingCard({ stack, parts, analysis }: WorkingCardProps): React
       name: `${part.name}${formatSensitivitySuffix(part)}${part.distribution === 'uniform' ? ' (uniform)' : ''}`,
       cells: formatCells(values),
     })),
-    { id: 'sum', kind: 'sum', name: 'Gap', cells: formatCells(computeWorkingRow(parts)) },
+    { id: 'sum', kind: 'sum', name: 'Gap', cells: formatCells(computeCalculationRow(parts)) },
   ];
   const columnLengths = COLUMN_NAMES.map((_, index) =>
     Math.max(...rows.map(({ cells }) => cells[index]?.length ?? 0)),

@@ -13,12 +13,12 @@ import { Card } from '../ui/Card';
 import { Caption, Heading, Text } from '../ui/Text';
 import { layoutStyles } from '../ui/layout-styles';
 
-interface RoomToLoosenProps extends StackSummary {
+interface MarginCardProps extends StackSummary {
   analysis: StackAnalysis;
 }
 
 /** Shown when both methods pass. */
-export function RoomToLoosen({ stack, parts, analysis }: RoomToLoosenProps): ReactElement {
+export function MarginCard({ stack, parts, analysis }: MarginCardProps): ReactElement {
   const loosening = findLoosening(stack, parts);
   const path = loosening
     ? getAllocationPath(stack.id, loosening)
