@@ -31,7 +31,7 @@ export function createPreviewRoot(): ComponentType {
 
   if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
   // Lets the browser console and the end-to-end tests inspect storage.
-  Object.assign(window, { queryDatabase });
+  window.queryDatabase = queryDatabase;
 
   return function PreviewRoot(): ReactElement {
     return (

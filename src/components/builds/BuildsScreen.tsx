@@ -39,6 +39,7 @@ function BuildList({ record: { stack, parts, builds } }: { record: StackRecord }
   return (
     <PageList
       data={rows}
+      initialNumToRender={5}
       keyExtractor={(row) => ('build' in row ? row.build.id : row.id)}
       renderItem={({ item, index }) => {
         const rowProps = { decimals: stack.decimals, ...getRowPosition(index, rows.length) };

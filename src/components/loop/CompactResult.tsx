@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { StackAnalysis } from '../../types/analysis';
-import type { Stack } from '../../types/model';
 import { METHODS } from '../../utils/analyze-stack';
 import {
   formatAllowedGap,
@@ -17,11 +15,7 @@ import { Caption, Text } from '../ui/Text';
 import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
-
-interface CompactResultProps {
-  stack: Stack;
-  analysis: StackAnalysis;
-}
+import { useLoopResult } from './loop-context';
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
@@ -43,10 +37,12 @@ const styles = StyleSheet.create({
 });
 
 /** Covers the top of the part list once the result panel has scrolled away. */
-export function CompactResult({ stack, analysis }: CompactResultProps): ReactElement {
+export function CompactResult(): ReactElement | null {
+  const { stack, analysis } = useLoopResult();
   const { decimals } = stack;
   // Under large text, the figures would cover the steppers. The panel still has them.
   const showsFigures = !useIsTextLarge();
+  if (!analysis) return null;
   const { widerMethod } = analysis;
   const widerResult = analysis.results[widerMethod];
   return (

@@ -1,69 +1,95 @@
-import { createContext, type ReactElement, use, useCallback, useMemo } from 'react';
-import { type ListRenderItemInfo, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import type { Part } from '../../types/model';
-import { computeContributions } from '../../utils/contributions';
+import { useStackState } from '../../services/services-context';
+import { findEntry } from '../../services/store/stack-state';
+import type { Unit } from '../../types/model';
 import { formatShare } from '../../utils/format-number';
 import { getRowPosition } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { PageList, type PageListProps } from '../ui/PageScroll';
-import { PartRow, type PartRowProps } from './PartRow';
+import { PageList } from '../ui/PageScroll';
+import { CompactResult } from './CompactResult';
+import { PartRow } from './PartRow';
+import { DEFAULT_STEP_SIZES, PartsHeader } from './PartsHeader';
+import { ResultPanel } from './ResultPanel';
+import { useLoopResult } from './loop-context';
 
-interface PartListProps extends Pick<PageListProps<Part>, 'onScroll'> {
-  parts: Part[];
-  decimals: number;
-  stepSize: number;
-  header: ReactElement;
-  isHeaderScrolledAway: boolean;
+interface PartListProps {
+  stackId: string;
+  unit: Unit;
 }
 
-/** Keeps a stepper under the finger when its edit changes the hidden header's height. */
-const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+/** The compact result appears when this fraction of the panel, with its bar, has scrolled away. */
+const PIN_SCROLL_FRACTION = 0.5;
 
-/** Every edit changes every share. Passing them outside `data` leaves the list's cells alone. */
-const SharesContext = createContext<number[]>([]);
+/** Keeps a stepper under the finger when its edit changes the hidden panel's height. */
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 const styles = StyleSheet.create({ header: { paddingBottom: 0 } });
 
-function PartRowWithShare(props: Omit<PartRowProps, 'shareText'>): ReactElement {
-  const share = use(SharesContext)[props.part.position] ?? 0;
-  return <PartRow {...props} shareText={formatShare(share)} />;
+function PartRowAtIndex({
+  index,
+  stepSize,
+}: {
+  index: number;
+  stepSize: number;
+}): ReactElement | null {
+  const { stack, contributions } = useLoopResult();
+  const contribution = contributions[index];
+  if (!contribution) return null;
+  return (
+    <PartRow
+      part={contribution.part}
+      shareText={formatShare(contribution.share)}
+      decimals={stack.decimals}
+      stepSize={stepSize}
+      {...getRowPosition(index, contributions.length)}
+    />
+  );
 }
 
-export function PartList({
-  parts,
-  decimals,
-  stepSize,
-  header,
-  isHeaderScrolledAway,
-  onScroll,
-}: PartListProps): ReactElement {
-  const partCount = parts.length;
-  const shares = useMemo(
-    () => computeContributions(parts, 'worstCase').map(({ share }) => share),
-    [parts],
+/** The result panel and the parts. It re-renders only when the set or order of parts changes. */
+export function PartList({ stackId, unit }: PartListProps): ReactElement {
+  const partIds = useStackState(
+    useShallow(({ stacks }) => findEntry(stacks, stackId)?.parts.map(({ id }) => id) ?? []),
   );
-  const renderPart = useCallback(
-    ({ item, index }: ListRenderItemInfo<Part>) => (
-      <PartRowWithShare
-        part={item}
-        decimals={decimals}
-        stepSize={stepSize}
-        {...getRowPosition(index, partCount)}
-      />
-    ),
-    [decimals, stepSize, partCount],
+  const [chosenStepSize, setChosenStepSize] = useState<number | null>(null);
+  const [isResultPinned, setIsResultPinned] = useState(false);
+  const panelHeight = useRef(Infinity);
+  const stepSize = chosenStepSize ?? DEFAULT_STEP_SIZES[unit];
+
+  const header = (
+    <>
+      <View
+        onLayout={({ nativeEvent }) => {
+          panelHeight.current = nativeEvent.layout.height;
+        }}
+      >
+        <ResultPanel />
+      </View>
+      {partIds.length > 0 && (
+        <PartsHeader
+          partCount={partIds.length}
+          stepSize={stepSize}
+          onStepSizeChange={setChosenStepSize}
+        />
+      )}
+    </>
   );
+
   return (
-    <SharesContext value={shares}>
+    <>
       <PageList
-        data={parts}
-        keyExtractor={({ id }) => id}
-        renderItem={renderPart}
-        initialNumToRender={4}
-        maintainVisibleContentPosition={isHeaderScrolledAway ? SCROLL_ANCHOR : undefined}
+        data={partIds}
+        keyExtractor={(partId) => partId}
+        renderItem={({ index }) => <PartRowAtIndex index={index} stepSize={stepSize} />}
+        initialNumToRender={3}
+        maintainVisibleContentPosition={isResultPinned ? SCROLL_ANCHOR : undefined}
         scrollEventThrottle={16}
-        onScroll={onScroll}
+        onScroll={({ nativeEvent }) =>
+          setIsResultPinned(nativeEvent.contentOffset.y > panelHeight.current * PIN_SCROLL_FRACTION)
+        }
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
@@ -74,6 +100,7 @@ export function PartList({
           />
         }
       />
-    </SharesContext>
+      {isResultPinned && <CompactResult />}
+    </>
   );
 }

@@ -15,7 +15,7 @@ import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
 import { ToleranceStepper } from './ToleranceStepper';
 
-export interface PartRowProps extends RowPosition {
+interface PartRowProps extends RowPosition {
   part: Part;
   /** Formatted, so that a row re-renders only when its displayed share changes. */
   shareText: string;

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { StackAnalysis } from '../../types/analysis';
-import type { Part, Stack } from '../../types/model';
+import type { Part, Stack, Unit } from '../../types/model';
 import { METHODS } from '../../utils/analyze-stack';
 import { formatFixed, NO_VALUE } from '../../utils/format-number';
 import { formatCoverage, formatRate } from '../../utils/format-rate';
@@ -19,19 +18,14 @@ import { Touchable } from '../ui/Touchable';
 import { useIsTextLarge } from '../ui/font-scale';
 import { layoutStyles } from '../ui/layout-styles';
 import { SPACING } from '../ui/theme';
+import { useLoopResult } from './loop-context';
 import { useValueAfterBurst } from './use-value-after-burst';
-
-interface ResultPanelProps {
-  stack: Stack;
-  parts: Part[];
-  analysis: StackAnalysis | null;
-  rejectPpm: number;
-}
 
 interface GapFigureProps {
   label: string;
   gap: number | undefined;
-  stack: Stack;
+  decimals: number;
+  unit: Unit;
   align: 'flex-start' | 'flex-end';
 }
 
@@ -65,7 +59,13 @@ const styles = StyleSheet.create({
   linkArea: { marginTop: SPACING.xs },
 });
 
-function GapFigure({ label, gap, stack, align }: GapFigureProps): ReactElement {
+const GapFigure = memo(function GapFigure({
+  label,
+  gap,
+  decimals,
+  unit,
+  align,
+}: GapFigureProps): ReactElement {
   const variant = useWindowDimensions().width < MIN_HEADLINE_SCREEN_WIDTH ? 'title' : 'headline';
   return (
     <View accessible style={[layoutStyles.shrink, { alignItems: align }]}>
@@ -73,15 +73,11 @@ function GapFigure({ label, gap, stack, align }: GapFigureProps): ReactElement {
       {gap === undefined ? (
         <HeadlineValue variant={variant} value={NO_VALUE} color="textMuted" />
       ) : (
-        <HeadlineValue
-          variant={variant}
-          value={formatFixed(gap, stack.decimals)}
-          suffix={stack.unit}
-        />
+        <HeadlineValue variant={variant} value={formatFixed(gap, decimals)} suffix={unit} />
       )}
     </View>
   );
-}
+});
 
 function explainWideRss(stack: Stack, parts: Part[]): string {
   const isCausedByUniformPart =
@@ -90,7 +86,8 @@ function explainWideRss(stack: Stack, parts: Part[]): string {
   return `RSS is wider than worst case because k·σ reaches past ${limits}.`;
 }
 
-export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelProps): ReactElement {
+export function ResultPanel(): ReactElement {
+  const { stack, parts, analysis, rejectPpm } = useLoopResult();
   const isTextLarge = useIsTextLarge();
   const isRssWider = useValueAfterBurst(analysis?.widerMethod === 'rss');
   return (
@@ -99,13 +96,15 @@ export function ResultPanel({ stack, parts, analysis, rejectPpm }: ResultPanelPr
         <GapFigure
           label="Nominal gap"
           gap={analysis?.nominalGap}
-          stack={stack}
+          decimals={stack.decimals}
+          unit={stack.unit}
           align="flex-start"
         />
         <GapFigure
           label="Mean gap"
           gap={analysis?.meanGap}
-          stack={stack}
+          decimals={stack.decimals}
+          unit={stack.unit}
           align={isTextLarge ? 'flex-start' : 'flex-end'}
         />
       </View>

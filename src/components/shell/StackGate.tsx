@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { useStackActions, useStackState } from '../../services/services-context';
-import { findEntry, findRecord } from '../../services/store/stack-state';
+import { findEntry, type StackEntry } from '../../services/store/stack-state';
 import type { StackRecord } from '../../types/model';
 import { DatabaseFailureScreen } from './DatabaseGate';
 import { LoadingScreen, NotFoundScreen } from './StatusScreens';
 
-interface StackGateProps {
+interface GateProps<Value> {
   stackId: string;
-  children: (record: StackRecord) => ReactElement;
+  children: (value: Value) => ReactElement;
 }
 
 function MissingStack(): ReactElement | null {
@@ -17,20 +17,27 @@ function MissingStack(): ReactElement | null {
   return useIsFocused() ? <NotFoundScreen subject="stack" /> : null;
 }
 
-/** Loads one stack's record, and renders `children` with its current value. */
-export function StackGate({ stackId, children }: StackGateProps): ReactElement {
+/** Renders `children` with the stack and its parts at once, and loads its builds meanwhile. */
+export function StackSummaryGate({ stackId, children }: GateProps<StackEntry>): ReactElement {
   const { loadRecord } = useStackActions();
-  const record = useStackState(({ stacks }) => findRecord(stacks, stackId));
-  const stackExists = useStackState(({ stacks }) => findEntry(stacks, stackId) !== undefined);
+  const entry = useStackState(({ stacks }) => findEntry(stacks, stackId));
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
-  const needsLoading = stackExists && !record && !failure;
+  const needsLoading = entry !== undefined && !('builds' in entry) && !failure;
 
   useEffect(() => {
     if (needsLoading) loadRecord(stackId).catch((error: unknown) => setFailure({ error }));
   }, [needsLoading, loadRecord, stackId]);
 
-  if (record) return children(record);
   if (failure)
     return <DatabaseFailureScreen error={failure.error} onRetry={() => setFailure(null)} />;
-  return stackExists ? <LoadingScreen /> : <MissingStack />;
+  return entry ? children(entry) : <MissingStack />;
+}
+
+/** Renders `children` with the stack's whole record, once its builds have loaded. */
+export function StackGate({ stackId, children }: GateProps<StackRecord>): ReactElement {
+  return (
+    <StackSummaryGate stackId={stackId}>
+      {(entry) => ('builds' in entry ? children(entry) : <LoadingScreen />)}
+    </StackSummaryGate>
+  );
 }

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, VirtualizedList, type VirtualizedListProps } fr
 import { layoutStyles } from './layout-styles';
 import { SPACING } from './theme';
 
-export type PageListProps<Item> = VirtualizedListProps<Item> & {
+type PageListProps<Item> = VirtualizedListProps<Item> & {
   data: Item[];
   ref?: Ref<VirtualizedList<Item>>;
 };

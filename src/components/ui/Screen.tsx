@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ const useStyles = createThemedStyles((colors) => ({
   pinnedBar: { borderBottomWidth: 1, paddingVertical: SPACING.sm },
 }));
 
-const ScreenBottom = memo(function ScreenBottom({
+function ScreenBottom({
   footer,
   footerVariant = 'bar',
   followsKeyboard = false,
@@ -46,7 +46,7 @@ const ScreenBottom = memo(function ScreenBottom({
       <Toast />
     </KeyboardStickyView>
   );
-});
+}
 
 /** Owns the background, the side and bottom insets, the footer and the toast. */
 export function Screen({ children, ...bottomProps }: ScreenProps): ReactElement {

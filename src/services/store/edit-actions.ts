@@ -35,7 +35,7 @@ type CommitChange = (
 ) => Promise<boolean>;
 
 /**
- * Undoable changes to one stack, whose record must be loaded. Each resolves to true once it is
+ * Undoable changes to one stack. Each resolves to true once it is
  * saved. The save actions insert or update by the caller's id, so a retry creates no duplicate.
  */
 export interface EditActions {

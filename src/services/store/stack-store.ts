@@ -58,6 +58,8 @@ export function createStackStore({
     stackId: string,
     createChange: (record: StackRecord, context: EditContext) => Change | null,
   ): Promise<boolean> {
+    // The Loop screen opens before the builds have loaded. The screen reports a failure to load them.
+    if (!getRecord(stackId)) await loadRecord(stackId).catch(() => undefined);
     const record = getRecord(stackId);
     const context = createEditContext();
     const change = record && createChange(record, context);
