@@ -26,7 +26,7 @@ export async function submitForm(page: Page, buttonName = 'Save') {
   await expect(page).toHaveURL(({ pathname }) => pathname !== formPath);
 }
 
-export async function addPart(page: Page, { name, nominal, tolerance, takes }: PartEntry) {
+async function addPart(page: Page, { name, nominal, tolerance, takes }: PartEntry) {
   await getButton(page, 'Add part').click();
   await fillFields(page, { Name: name, Nominal: nominal, 'Plus tolerance': tolerance });
   if (takes) await getRadio(page, 'Takes from gap').click();

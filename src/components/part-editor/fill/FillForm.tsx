@@ -81,12 +81,12 @@ export function FillForm({
         </View>
       }
     >
+      <FormProvider {...form}>{children}</FormProvider>
       {crossesZero && (
         <Notice
           message={`The lower limit is not above 0. Check that the deviations are in ${unit}, not µm or thou.`}
         />
       )}
-      <FormProvider {...form}>{children}</FormProvider>
     </FormScreen>
   );
 }
