@@ -46,10 +46,15 @@ describe('loading', () => {
     await expect(actions.loadRecord(STACK_ID)).rejects.toThrow('disk I/O error');
   });
 
-  it('refuses an edit before the builds are loaded', async () => {
+  it('applies edits made before the builds are loaded, in order', async () => {
     await actions.loadStacks();
 
-    expect(await actions.deletePart(STACK_ID, housing.id)).toBe(false);
+    await Promise.all([
+      actions.stepPart(STACK_ID, housing.id, 'plusTol', -1),
+      actions.stepPart(STACK_ID, housing.id, 'plusTol', 0.01),
+    ]);
+
+    expect(state.getState().stacks[0].parts[0].plusTol).toBe(0.01);
   });
 
   it('keeps an edit made between two overlapping loads of a stack', async () => {

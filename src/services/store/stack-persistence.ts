@@ -38,6 +38,7 @@ export function createStackPersistence(
 ): StackPersistence {
   /** The repository's content. It can be restored even while the database is unavailable. */
   let savedStacks: StackEntry[] = [];
+  const pendingLoads = new Map<string, Promise<void>>();
 
   function restoreSavedStacks(toast: Toast): void {
     state.setState({ stacks: savedStacks, history: EMPTY_HISTORY, toast });
@@ -59,14 +60,22 @@ export function createStackPersistence(
     }
   }
 
-  async function loadRecord(stackId: string): Promise<void> {
+  async function readBuilds(stackId: string): Promise<void> {
     const summary = findEntry(state.getState().stacks, stackId);
     if (!summary || 'builds' in summary) return;
     const record = { ...summary, builds: await applyTimeout(repository.listBuilds(stackId)) };
-    // Matching by identity skips a stack that was loaded, edited or deleted during the query.
+    // Matching by identity skips a stack that was deleted during the query.
     const attachBuilds = (entry: StackEntry): StackEntry => (entry === summary ? record : entry);
     savedStacks = savedStacks.map(attachBuilds);
     state.setState(({ stacks }) => ({ stacks: stacks.map(attachBuilds) }));
+  }
+
+  /** Callers share one query, so edits that wait for it resume in the order that they were made. */
+  function loadRecord(stackId: string): Promise<void> {
+    const load =
+      pendingLoads.get(stackId) ?? readBuilds(stackId).finally(() => pendingLoads.delete(stackId));
+    pendingLoads.set(stackId, load);
+    return load;
   }
 
   function writeRecord(stackId: string, record: StackRecord | null): Promise<boolean> {
