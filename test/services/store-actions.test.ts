@@ -54,7 +54,7 @@ describe('loading', () => {
       actions.stepPart(STACK_ID, housing.id, 'plusTol', 0.01),
     ]);
 
-    expect(state.getState().stacks[0].parts[0].plusTol).toBe(0.01);
+    expect(harness.getStacks()[0].parts[0].plusTol).toBe(0.01);
   });
 
   it('keeps an edit made between two overlapping loads of a stack', async () => {
