@@ -8,7 +8,7 @@ import {
   swipeRow,
   waitForStableLayout,
 } from './page-actions';
-import type { ScreenState } from './screen-state';
+import { type ScreenState, VIEWPORTS } from './screen-state';
 
 type Step = (page: Page) => Promise<void>;
 
@@ -49,7 +49,12 @@ function createSwipedState(name: string, path: string, rowName: string): ScreenS
   return { ...createState(name, path, swipe), displacedSelector: `[aria-label^="${rowName}"]` };
 }
 
+const MAX_PINNED_VIEWPORT_HEIGHT = 720;
+
 const scrollToPinnedResult: Step = async (page) => {
+  // A short stack fits a tablet's full height, and would not scroll.
+  const { width, height } = page.viewportSize() ?? VIEWPORTS.phone;
+  await page.setViewportSize({ width, height: Math.min(height, MAX_PINNED_VIEWPORT_HEIGHT) });
   await getButton(page, /^Step /).evaluate((button) => button.scrollIntoView());
   await page.getByLabel('Pinned result').waitFor();
 };
@@ -145,7 +150,8 @@ const ALLOCATION_STATES: ScreenState[] = [
 
 const ANALYSIS_STATES: ScreenState[] = [
   createState('analysis', `${GEARBOX}/analysis`),
-  createState('analysis-passing', '/stacks/zinc/analysis'),
+  createState('analysis-one-sided', '/stacks/zinc/analysis'),
+  createState('analysis-passing', '/stacks/latch/analysis'),
   createEdgeState('analysis-empty', '/stacks/empty/analysis'),
   createEdgeState('analysis-rigid', '/stacks/rigid/analysis'),
   createEdgeState('analysis-negative', '/stacks/press-fit/analysis'),
