@@ -20,6 +20,8 @@ interface LiveGapProps extends StackSummary {
 
 const styles = StyleSheet.create({
   verdict: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // The Incomplete badge is wider than In or Out.
+  incompleteVerdict: { flexBasis: 220 },
 });
 
 /** The gap of the sizes as typed. It alone subscribes to every keystroke. */
@@ -47,7 +49,13 @@ export function LiveGap({ stack, parts, build, control }: LiveGapProps): ReactEl
           <HeadlineValue variant="title" value={NO_VALUE} color="textMuted" />
         )}
       </View>
-      <View style={[layoutStyles.row, styles.verdict]}>
+      <View
+        style={[
+          layoutStyles.row,
+          styles.verdict,
+          evaluation && !verdict && styles.incompleteVerdict,
+        ]}
+      >
         <View style={layoutStyles.fill}>
           {invalidPart && (
             <Caption
